@@ -1,0 +1,67 @@
+import messageTemplates from '../../assets/messages.json';
+import type { TriggerPattern } from './insights';
+import { getDateParts, type LocalDate } from './localDate';
+import type { Character } from './schemas';
+import type { SummaryResult } from './summary';
+
+/** A template group as `kind` or `kind.variant`. An `untitled` template has no placeholders. */
+export type MessageKey =
+  | 'morning'
+  | 'morning.untitled'
+  | 'evening'
+  | 'evening.untitled'
+  | 'yesterday'
+  | 'yesterday.untitled'
+  | 'held'
+  | 'slipped'
+  | 'craving'
+  | 'craving.finished'
+  | 'craving.riddenOut'
+  | `summary.${SummaryResult}`
+  | `insight.${TriggerPattern}`
+  | 'extra'
+  | 'summaryReady'
+  | 'renewal'
+  | 'introduction'
+  | 'noVows'
+  | 'betweenVows'
+  | 'scheduled'
+  | 'plus';
+
+export interface MessageRequest {
+  character: Character;
+  key: MessageKey;
+  date: LocalDate;
+  /** The vow that the message is about. It fills the placeholders and varies the choice. */
+  vow?: { id: string; title: string; dayNumber: number };
+}
+
+const DAY_MS = 86_400_000;
+const PLACEHOLDER_PATTERN = /\{(?:day|title)\}/g;
+
+const templatesByGroup = new Map<string, string[]>();
+for (const { character, kind, variant, text } of messageTemplates) {
+  const groupKey = variant ? `${character}.${kind}.${variant}` : `${character}.${kind}`;
+  templatesByGroup.set(groupKey, [...(templatesByGroup.get(groupKey) ?? []), text]);
+}
+
+const sumCharacterCodes = (text: string): number => {
+  let sum = 0;
+  for (let index = 0; index < text.length; index += 1) sum += text.charCodeAt(index);
+  return sum;
+};
+
+/** Rotates through the group by date, so the choice is stable and consecutive days differ. */
+export const selectMessage = ({ character, key, date, vow }: MessageRequest): string => {
+  const templates = templatesByGroup.get(`${character}.${key}`) ?? [];
+  const epochDay = Date.UTC(...getDateParts(date)) / DAY_MS;
+  const template = templates.at((epochDay + sumCharacterCodes(vow?.id ?? '')) % templates.length);
+  if (template === undefined) {
+    throw new Error(`No message template for character "${character}" and key "${key}"`);
+  }
+  if (!vow) return template;
+  // One pass with a replacer function keeps placeholders and `$&` inside the title literal.
+  return template.replace(PLACEHOLDER_PATTERN, (placeholder) =>
+    placeholder === '{day}' ? String(vow.dayNumber) : vow.title,
+  );
+};
