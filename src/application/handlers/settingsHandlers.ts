@@ -1,0 +1,35 @@
+import type { AwardKey } from '../../domain/schemas';
+import {
+  applySettingsChange,
+  type SettingsChange,
+  type SettingsError,
+} from '../../domain/settings';
+import type { HandlerContext, WriteResult } from '../handlerContext';
+import { commitAwards, commitDerivedData, commitSettings } from '../persistence/commits';
+
+export interface SettingsHandlers {
+  updateSettings(change: SettingsChange): Promise<WriteResult<void, SettingsError>>;
+  markAwardsShown(awardKeys: AwardKey[]): Promise<WriteResult>;
+}
+
+export const createSettingsHandlers = (context: HandlerContext): SettingsHandlers => ({
+  updateSettings: (change) =>
+    context.enqueue<void, SettingsError>(async (now) => {
+      const settings = applySettingsChange(context.getState().settings, change);
+      if (!settings.ok) return settings;
+      const written = await commitSettings(context, settings.value);
+      // The evening time decides whether a vow has ended on its last date.
+      if (written.ok) await commitDerivedData(context, now);
+      return written;
+    }),
+
+  markAwardsShown: (awardKeys) =>
+    context.enqueue(() => {
+      const awards = context
+        .getState()
+        .awards.map((award) =>
+          awardKeys.includes(award.awardKey) ? { ...award, shown: true } : award,
+        );
+      return commitAwards(context, awards);
+    }),
+});

@@ -1,0 +1,49 @@
+import { selectMessage } from '../../domain/messages';
+import type { Moment } from '../../domain/moment';
+import { isReminderObsolete, type ReminderPayload } from '../../domain/reminders/reminderPayload';
+import { planReminderSlots } from '../../domain/reminders/reminderSlots';
+import type { UserData } from '../../domain/schemas';
+import { i18n } from '../../i18n';
+import type { ReminderContent, ReminderPlan } from '../../services/types/reminders';
+import { getVowMessage, getVowTitle } from '../vowText';
+
+type PlanData = Pick<UserData, 'records' | 'settings'>;
+
+const renderContent = (
+  payload: ReminderPayload,
+  { records, settings }: PlanData,
+  appName: string,
+): ReminderContent => {
+  const { kind, date, vowIds } = payload;
+  const { character, hideVowNames } = settings;
+  const vows = hideVowNames ? [] : vowIds.flatMap((vowId) => records.get(vowId)?.vow ?? []);
+  const title = vows.map(getVowTitle).join(' · ') || appName;
+  const onlyVow = vows.length === 1 ? vows[0] : undefined;
+
+  if (kind === 'extra' || kind === 'summaryReady' || kind === 'renewal') {
+    return { title, payload, body: selectMessage({ character, key: kind, date }) };
+  }
+  const body = onlyVow
+    ? getVowMessage(character, kind, onlyVow, date)
+    : selectMessage({ character, key: `${kind}.untitled`, date });
+  return { title, payload, body };
+};
+
+/** Adds the companion's text to the planned slots. It is a pure function of its arguments. */
+export const buildReminderPlan = (data: PlanData, now: Moment): ReminderPlan => {
+  const appName = i18n.t('common.appName');
+  const entries = planReminderSlots(data.records, data.settings, now).map(
+    ({ id, date, time, payload, answeredPayload }) => ({
+      id,
+      date,
+      time,
+      ...renderContent(payload, data, appName),
+      answeredContent: answeredPayload && renderContent(answeredPayload, data, appName),
+    }),
+  );
+  return {
+    entries,
+    createdAt: now,
+    isObsolete: (payload) => isReminderObsolete(payload, data.records),
+  };
+};
