@@ -22,7 +22,7 @@ export interface HistoryOptions {
 interface Random {
   nextInteger(upperBound: number): number;
   nextBoolean(probability: number): boolean;
-  nextItem<Item>(items: readonly [Item, ...Item[]]): Item;
+  nextItem<const Item>(items: readonly [Item, ...Item[]]): Item;
   nextId(): string;
 }
 

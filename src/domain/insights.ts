@@ -1,7 +1,7 @@
-import { getWeekday, type LocalDate } from './localDate';
+import { getWeekday, listDates, shiftDate, type LocalDate } from './localDate';
 import { memoizeByReference } from './memoize';
 import { TRIGGERS, type DayEntry, type Trigger, type Vow, type VowRecord } from './schemas';
-import { listTermDates } from './term';
+import { getEndDate, isDateInTerm } from './term';
 import { compareStrings } from './text';
 import { findDayEntry } from './vowRecord';
 
@@ -55,16 +55,25 @@ export const getTriggerPattern = (counts: TriggerCounts): TriggerPattern => {
 
 /** Returns every date up to `today` on which a vow ran, and any later answered date, newest first. */
 export const listHistoryDates = (records: readonly VowRecord[], today: LocalDate): LocalDate[] => {
-  const dates = new Set<LocalDate>();
-  for (const record of records) {
-    for (const date of listTermDates(record.vow)) {
-      if (date <= today || findDayEntry(record, date)) dates.add(date);
-    }
+  const vows = records
+    .map(({ vow }) => vow)
+    .sort((left, right) => compareStrings(left.startDate, right.startDate));
+  const pastDates: LocalDate[] = [];
+  for (const vow of vows) {
+    // Terms overlap, so each one continues after the last date listed.
+    const lastDate = pastDates.at(-1) ?? '';
+    const startDate = lastDate < vow.startDate ? vow.startDate : shiftDate(lastDate, 1);
+    const endDate = getEndDate(vow) < today ? getEndDate(vow) : today;
+    pastDates.push(...listDates(startDate, endDate));
   }
-  return Array.from(dates).sort((left, right) => compareStrings(right, left));
+  const laterDates = records
+    .filter(({ vow }) => getEndDate(vow) > today)
+    .flatMap(({ dayEntries }) => dayEntries.map(({ date }) => date))
+    .filter((date) => date > today);
+  return [...pastDates, ...Array.from(new Set(laterDates)).sort()].reverse();
 };
 
 export const listHistoryItems = (records: readonly VowRecord[], date: LocalDate): HistoryItem[] =>
   records
-    .filter(({ vow }) => listTermDates(vow).includes(date))
+    .filter(({ vow }) => isDateInTerm(vow, date))
     .map((record) => ({ vow: record.vow, entry: findDayEntry(record, date) }));

@@ -1,6 +1,7 @@
 import messageTemplates from '../../assets/messages.json';
 import type { TriggerPattern } from './insights';
-import { getDateParts, type LocalDate } from './localDate';
+import { getEpochDay, type LocalDate } from './localDate';
+import { memoizeByString } from './memoize';
 import type { Character } from './schemas';
 import type { SummaryResult } from './summary';
 
@@ -36,7 +37,6 @@ export interface MessageRequest {
   vow?: { id: string; title: string; dayNumber: number };
 }
 
-const DAY_MS = 86_400_000;
 const PLACEHOLDER_PATTERN = /\{(?:day|title)\}/g;
 
 const templatesByGroup = new Map<string, string[]>();
@@ -45,17 +45,17 @@ for (const { character, kind, variant, text } of messageTemplates) {
   templatesByGroup.set(groupKey, [...(templatesByGroup.get(groupKey) ?? []), text]);
 }
 
-const sumCharacterCodes = (text: string): number => {
+const sumCharacterCodes = memoizeByString((text): number => {
   let sum = 0;
   for (let index = 0; index < text.length; index += 1) sum += text.charCodeAt(index);
   return sum;
-};
+});
 
 /** Rotates through the group by date, so the choice is stable and consecutive days differ. */
 export const selectMessage = ({ character, key, date, vow }: MessageRequest): string => {
   const templates = templatesByGroup.get(`${character}.${key}`) ?? [];
-  const epochDay = Date.UTC(...getDateParts(date)) / DAY_MS;
-  const template = templates.at((epochDay + sumCharacterCodes(vow?.id ?? '')) % templates.length);
+  const rotation = getEpochDay(date) + sumCharacterCodes(vow?.id ?? '');
+  const template = templates.at(rotation % templates.length);
   if (template === undefined) {
     throw new Error(`No message template for character "${character}" and key "${key}"`);
   }

@@ -5,6 +5,7 @@ import {
   type LocalDate,
   type LocalTime,
 } from './localDate';
+import { memoizeByString } from './memoize';
 
 /** An instant in the format of `Date.toISOString`, so that timestamps compare as strings. */
 export type Timestamp = string;
@@ -23,11 +24,8 @@ const TIMESTAMP_PATTERN = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 export const isTimestamp = (value: unknown): value is Timestamp =>
   typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && isLocalDate(value.slice(0, 10));
 
-const formattersByZone = new Map<string, Intl.DateTimeFormat>();
-
-const getZoneFormatter = (timeZone: string): Intl.DateTimeFormat => {
-  const formatter =
-    formattersByZone.get(timeZone) ??
+const getZoneFormatter = memoizeByString(
+  (timeZone) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       hourCycle: 'h23',
@@ -36,10 +34,8 @@ const getZoneFormatter = (timeZone: string): Intl.DateTimeFormat => {
       day: '2-digit',
       hour: '2-digit',
       minute: '2-digit',
-    });
-  formattersByZone.set(timeZone, formatter);
-  return formatter;
-};
+    }),
+);
 
 /** Converts through `Intl`, because `Date` in Hermes keeps the zone that the process started in. */
 export const createMoment = (epochMs: number, timeZone: string): Moment => {

@@ -1,4 +1,4 @@
-import { countDaysBetween, shiftDate, type LocalDate } from './localDate';
+import { countDaysBetween, listDates, shiftDate, type LocalDate } from './localDate';
 import { memoizeByReference } from './memoize';
 import type { Vow } from './schemas';
 
@@ -7,7 +7,7 @@ export const getEndDate = memoizeByReference((vow: Vow): LocalDate =>
 );
 
 export const listTermDates = memoizeByReference((vow: Vow): readonly LocalDate[] =>
-  Array.from({ length: vow.termDays }, (_, offset) => shiftDate(vow.startDate, offset)),
+  listDates(vow.startDate, getEndDate(vow)),
 );
 
 export const isDateInTerm = (vow: Vow, date: LocalDate): boolean =>
