@@ -22,7 +22,6 @@ export const MessageView = ({ model, size, colors }: Props): ReactElement => {
   const panelWidth = isColumn ? size.width : clampSize(size.width * 0.36, 0, size.height);
   const panelHeight = isColumn ? size.height - CAPTION_HEIGHT : size.height;
   const titleSize = clampSize(size.width / TITLE_WIDTH_EM, isColumn ? 11 : 13, 17);
-  const maxLines = isColumn ? 1 : 2;
 
   return (
     <FlexWidget
@@ -61,13 +60,13 @@ export const MessageView = ({ model, size, colors }: Props): ReactElement => {
           size={titleSize}
           weight="semibold"
           color={colors.text}
-          maxLines={maxLines}
+          maxLines={isColumn ? 1 : 3}
         />
         <WidgetText
           text={model.body}
           size={clampSize(titleSize * 0.85, 11, 13)}
           color={colors.textMuted}
-          maxLines={maxLines}
+          maxLines={isColumn ? 1 : 2}
         />
       </FlexWidget>
     </FlexWidget>
