@@ -25,7 +25,10 @@ export const createLifecycleHandlers = (context: HandlerContext): LifecycleHandl
     context.enqueue(async (now) => succeed(await commitDerivedData(context, now)));
 
   const requestReminderPermission = async (): Promise<void> => {
-    context.setState({ reminderPermission: await reminders.requestPermission() });
+    const reminderPermission = await reminders.requestPermission();
+    // A grant rebuilds the plan, and the prompt can stay open past a reminder's time.
+    await updateDerivedData();
+    context.setState({ reminderPermission });
   };
 
   /** A recipient can read a shared file after the sheet closes, so it is deleted a launch later. */

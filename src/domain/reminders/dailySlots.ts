@@ -68,16 +68,14 @@ export const listDailySlots = (
     createPayload('summaryReady', previousDate, unseenRecords) ??
     createPayload('morning', date, activeRecords);
 
-  // The first slot added for a time wins, so questions take precedence over statements. A check-in
-  // at or after noon precedes the morning question, which asks about a different date.
-  const checkinTimes = new Set(records.map(({ vow }) => getCheckinTime(vow, settings)));
-  if (isNextDayCheckin(settings.morningTime)) {
-    addSlot(settings.morningTime, morningQuestion, morningStatement);
-  }
-  for (const time of checkinTimes)
+  // The first slot added for a time wins: a check-in, then the morning slot, then an extra.
+  for (const time of new Set(records.map(({ vow }) => getCheckinTime(vow, settings)))) {
+    // The morning question already asks every open vow about the previous date.
+    if (time === settings.morningTime && isNextDayCheckin(time)) continue;
     addSlot(time, createCheckinPayload(records, settings, day, time));
-  addSlot(settings.morningTime, morningQuestion, morningStatement);
-  addSlot(settings.morningTime, morningStatement);
+  }
+  if (morningQuestion) addSlot(settings.morningTime, morningQuestion, morningStatement);
+  else addSlot(settings.morningTime, morningStatement);
   for (const time of settings.extraReminders) {
     addSlot(time, createPayload('extra', date, activeRecords));
   }

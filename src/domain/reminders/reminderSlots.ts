@@ -1,5 +1,5 @@
 import { shiftDate } from '../localDate';
-import type { Moment } from '../moment';
+import { convertToEpochMs, type Moment } from '../moment';
 import type { Settings, VowRecords } from '../schemas';
 import { getEndDate } from '../term';
 import { compareStrings } from '../text';
@@ -14,6 +14,17 @@ const RESERVED_EXTRA_DAY_COUNT = 3;
 
 const isExtra = (slot: ReminderSlot): boolean => slot.payload.kind === 'extra';
 
+const convertToRenewal = ({ id, date, time, payload }: ReminderSlot): ReminderSlot => ({
+  id,
+  date,
+  time,
+  payload: { ...payload, kind: 'renewal' },
+});
+
+/** Compares instants, because a wall-clock time repeats when the clocks go back. */
+const hasPassed = ({ date, time }: ReminderSlot, now: Moment): boolean =>
+  date === now.date && convertToEpochMs(date, time, now.timeZone) <= Date.parse(now.timestamp);
+
 /** Lists future slots in time order, and stops once the regular slots alone exceed the limit. */
 const listFutureSlots = (records: VowRecords, settings: Settings, now: Moment): ReminderSlot[] => {
   const slots: ReminderSlot[] = [];
@@ -21,17 +32,16 @@ const listFutureSlots = (records: VowRecords, settings: Settings, now: Moment): 
   let previousDate = shiftDate(now.date, -1);
   let remainingRecords = listRecordsEndingFrom(records, previousDate);
 
+  // A vow can end on the evening of its last date, before a late extra reminder.
+  const hasActiveVow = ({ date, time }: ReminderSlot): boolean =>
+    remainingRecords.some(
+      (record) => getVowStatus(record, settings, { ...now, date, time }) === 'active',
+    );
+
   while (remainingRecords.length > 0 && regularCount <= MAX_REMINDER_COUNT) {
     const date = shiftDate(previousDate, 1);
     for (const slot of listDailySlots(remainingRecords, settings, { date, previousDate })) {
-      if (date === now.date && slot.time <= now.time) continue;
-      // A vow can end on the evening of its last date, before a late extra reminder.
-      const hasActiveVow = (): boolean =>
-        remainingRecords.some(
-          (record) =>
-            getVowStatus(record, settings, { ...now, date, time: slot.time }) === 'active',
-        );
-      if (isExtra(slot) && !hasActiveVow()) continue;
+      if (hasPassed(slot, now) || (isExtra(slot) && !hasActiveVow(slot))) continue;
       slots.push(slot);
       if (!isExtra(slot)) regularCount += 1;
     }
@@ -42,25 +52,20 @@ const listFutureSlots = (records: VowRecords, settings: Settings, now: Moment): 
 };
 
 /**
- * Cuts `slots` to the limit. Later extras are dropped before any regular slot. The first dropped
- * regular slot, or else the first dropped extra, becomes the request to open the app.
+ * Cuts `slots` to the limit. Later extras are dropped before any regular slot, and the last slot
+ * that is kept becomes the request to open the app.
  */
 const truncateSlots = (slots: ReminderSlot[], now: Moment): ReminderSlot[] => {
-  const capacity = MAX_REMINDER_COUNT - 1;
   const extraSlots = slots.filter(isExtra);
-  const regularSlots = slots.filter((slot) => !isExtra(slot));
   const reserveEndDate = shiftDate(now.date, RESERVED_EXTRA_DAY_COUNT);
   const reservedCount = extraSlots.filter(({ date }) => date < reserveEndDate).length;
-  const regularCount = Math.min(regularSlots.length, capacity - reservedCount);
-  const extraCount = capacity - regularCount;
+  const regularSlots = slots
+    .filter((slot) => !isExtra(slot))
+    .slice(0, MAX_REMINDER_COUNT - reservedCount);
 
-  const keptSlots = [...regularSlots.slice(0, regularCount), ...extraSlots.slice(0, extraCount)];
-  const firstDropped = regularSlots[regularCount] ?? extraSlots[extraCount];
-  if (firstDropped) {
-    const { id, date, time, payload } = firstDropped;
-    keptSlots.push({ id, date, time, payload: { ...payload, kind: 'renewal' } });
-  }
-  return keptSlots.sort((left, right) => compareStrings(left.id, right.id));
+  return [...regularSlots, ...extraSlots.slice(0, MAX_REMINDER_COUNT - regularSlots.length)]
+    .sort((left, right) => compareStrings(left.id, right.id))
+    .map((slot, index) => (index === MAX_REMINDER_COUNT - 1 ? convertToRenewal(slot) : slot));
 };
 
 /** Returns the notifications to schedule, in time order. It is a pure function of its arguments. */
