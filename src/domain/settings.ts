@@ -29,7 +29,7 @@ export const getEffectiveLook = (settings: Settings): Look =>
   settings.plus ? settings.look : DEFAULT_SETTINGS.look;
 
 /** Without Plus, a vow's own time is kept but not applied. */
-export const getCheckinTime = (vow: Vow, settings: Settings): LocalTime =>
+export const getCheckinTime = (vow: Pick<Vow, 'checkinTime'>, settings: Settings): LocalTime =>
   (settings.plus ? vow.checkinTime : undefined) ?? settings.eveningTime;
 
 /** A check-in before noon asks about the previous date. */
@@ -45,5 +45,8 @@ export const applySettingsChange = (
   if (change.extraReminders && new Set(extraReminders).size < extraReminders.length) {
     return fail('duplicateReminder');
   }
-  return succeed({ ...settings, ...change, extraReminders: [...extraReminders].sort() });
+  // A whole `Settings` object is assignable to `SettingsChange`, so the tier is set last.
+  const { plus, purchaseId } = settings;
+  const sortedReminders = [...extraReminders].sort();
+  return succeed({ ...settings, ...change, extraReminders: sortedReminders, plus, purchaseId });
 };

@@ -1,7 +1,7 @@
 import { fail, succeed, type OperationResult } from '../../domain/result';
 import type { Billing, BillingError, Purchase } from '../../services/types/billing';
 import type { HandlerContext } from '../handlerContext';
-import { commitSettings } from '../persistence/commits';
+import { commitSettingsChange } from '../persistence/commits';
 
 export type PurchaseError = BillingError | 'pending' | 'notFound' | 'purchaseNotSaved';
 export type PurchaseResult = OperationResult<void, PurchaseError>;
@@ -20,10 +20,10 @@ const grantPlus = async (
   context: HandlerContext,
   { purchaseId }: Purchase,
 ): Promise<PurchaseResult> => {
-  const written = await context.enqueue(async () => {
+  const written = await context.enqueue(async (now) => {
     const { settings } = context.getState();
     if (settings.plus && settings.purchaseId === purchaseId) return succeed();
-    return commitSettings(context, { ...settings, plus: true, purchaseId });
+    return commitSettingsChange(context, { ...settings, plus: true, purchaseId }, now);
   });
   if (!written.ok) return fail('purchaseNotSaved');
   await context.services.billing.finishPurchase(purchaseId);
@@ -32,16 +32,24 @@ const grantPlus = async (
 
 /** Unlocks an owned purchase and locks after a confirmed refund. A failed query changes nothing. */
 export const refreshEntitlement = async (context: HandlerContext): Promise<void> => {
-  const queriedPurchaseId = context.getState().settings.purchaseId;
+  // The store can report a change before the first load, so the id is read through the queue.
+  const queried = await context.enqueue(async () =>
+    succeed(context.getState().settings.purchaseId),
+  );
+  if (!queried.ok) return;
   const entitlement = await context.services.billing.getEntitlement();
 
   if (entitlement.status === 'owned') await grantPlus(context, entitlement);
   if (entitlement.status === 'notOwned') {
-    await context.enqueue(async () => {
+    await context.enqueue(async (now) => {
       const { settings } = context.getState();
       // A purchase that was stored while the query ran is newer than its answer.
-      if (!settings.plus || settings.purchaseId !== queriedPurchaseId) return succeed();
-      return commitSettings(context, { ...settings, plus: false, purchaseId: undefined });
+      if (!settings.plus || settings.purchaseId !== queried.value) return succeed();
+      return commitSettingsChange(
+        context,
+        { ...settings, plus: false, purchaseId: undefined },
+        now,
+      );
     });
   }
 };

@@ -5,7 +5,7 @@ import {
   type SettingsError,
 } from '../../domain/settings';
 import type { HandlerContext, WriteResult } from '../handlerContext';
-import { commitAwards, commitDerivedData, commitSettings } from '../persistence/commits';
+import { commitAwards, commitSettingsChange } from '../persistence/commits';
 
 export interface SettingsHandlers {
   updateSettings(change: SettingsChange): Promise<WriteResult<void, SettingsError>>;
@@ -16,11 +16,7 @@ export const createSettingsHandlers = (context: HandlerContext): SettingsHandler
   updateSettings: (change) =>
     context.enqueue<void, SettingsError>(async (now) => {
       const settings = applySettingsChange(context.getState().settings, change);
-      if (!settings.ok) return settings;
-      const written = await commitSettings(context, settings.value);
-      // The evening time decides whether a vow has ended on its last date.
-      if (written.ok) await commitDerivedData(context, now);
-      return written;
+      return settings.ok ? commitSettingsChange(context, settings.value, now) : settings;
     }),
 
   markAwardsShown: (awardKeys) =>

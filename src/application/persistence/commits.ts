@@ -91,6 +91,17 @@ export const commitRecord = async (
   return written;
 };
 
+/** Commits `settings` and what follows: the times and the tier decide when a vow ends. */
+export const commitSettingsChange = async (
+  context: HandlerContext,
+  settings: Settings,
+  now: Moment,
+): Promise<StorageResult> => {
+  const written = await commitSettings(context, settings);
+  if (written.ok) await commitDerivedData(context, now);
+  return written;
+};
+
 /** Queues a change to one vow: applies `transform` to its current record and commits the result. */
 export const updateRecord = <Failure = never>(
   context: HandlerContext,
