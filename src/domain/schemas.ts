@@ -33,6 +33,8 @@ export const AWARD_KEYS = [
   'threeVows',
 ] as const;
 
+/** A longer session is invalid data, and its end could lie beyond the range of `Date`. */
+const MAX_SESSION_SEC = 86_400;
 const ID_PATTERN = /^[\w-]{1,64}$/;
 
 // `v.custom` costs one call per field, where a `v.pipe` costs three. Launch validates every field.
@@ -51,6 +53,8 @@ const createTextSchema = (minLength: number, maxLength: number): v.GenericSchema
   v.custom<string>(
     (value) =>
       typeof value === 'string' &&
+      // `isWithinLength` ignores padding, which must not make a storage value too large to read.
+      value.length <= maxLength * 2 &&
       value.trim().length >= minLength &&
       isWithinLength(value, maxLength),
     `Expected text of ${minLength} to ${maxLength} code points`,
@@ -101,7 +105,7 @@ export const cravingSessionSchema = v.object({
   id: idSchema,
   vowId: idSchema,
   startedAt: timestampSchema,
-  durationSec: v.pipe(v.number(), v.integer(), v.minValue(0)),
+  durationSec: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_SESSION_SEC)),
   outcome: v.picklist(['riddenOut', 'slipped', 'abandoned']),
   device: v.picklist(['phone', 'watch']),
 });

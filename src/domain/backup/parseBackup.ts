@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { compareSessions } from '../craving';
+import { mergeCravingSessions } from '../craving';
 import type { Timestamp } from '../moment';
 import { fail, succeed, type OperationResult } from '../result';
 import { SCHEMA_VERSION, type UserData, type VowRecord } from '../schemas';
@@ -25,7 +25,8 @@ export type BackupError =
 const MAX_SESSIONS_PER_VOW = 5000;
 
 const jsonTextSchema = v.pipe(v.string(), v.parseJson());
-const envelopeSchema = v.object({ schemaVersion: v.number(), exportedAt: v.string() });
+/** The keys that identify an export of any version. */
+const envelopeSchema = v.object({ schemaVersion: v.number(), vows: v.unknown() });
 
 const groupByVow = (file: BackupFile): OperationResult<Map<string, VowRecord>, BackupError> => {
   const records = new Map(file.vows.map((vow) => [vow.id, createEmptyRecord(vow)]));
@@ -49,7 +50,12 @@ const groupByVow = (file: BackupFile): OperationResult<Map<string, VowRecord>, B
     record.dayEntries.sort(compareByDate);
     record.clearedAnswers.sort(compareByDate);
     record.journalEntries.sort(compareByDate);
-    record.cravingSessions.sort(compareSessions);
+    // Merging into no sessions sorts them and joins the copies of one id.
+    const { cravingSessions } = mergeCravingSessions(
+      createEmptyRecord(record.vow),
+      record.cravingSessions,
+    );
+    record.cravingSessions = cravingSessions;
     const defect = findRecordDefect(record);
     if (defect) return fail({ cause: defect });
     if (record.cravingSessions.length > MAX_SESSIONS_PER_VOW) {
@@ -68,7 +74,6 @@ export const parseBackup = (text: string): OperationResult<Backup, BackupError> 
   }
   if (!v.is(envelopeSchema, json.output)) return fail({ cause: 'notAnExport' });
   if (json.output.schemaVersion > SCHEMA_VERSION) return fail({ cause: 'newerVersion' });
-  if (!('vows' in json.output)) return fail({ cause: 'notAnExport' });
 
   const file = v.safeParse(backupFileSchema, json.output, { abortEarly: true });
   if (!file.success)
