@@ -9,6 +9,7 @@ import type { SummaryResult } from './summary';
 export type MessageKey =
   | 'morning'
   | 'morning.untitled'
+  | 'daytime'
   | 'evening'
   | 'evening.untitled'
   | 'yesterday'
@@ -39,11 +40,17 @@ export interface MessageRequest {
 
 const PLACEHOLDER_PATTERN = /\{(?:day|title)\}/g;
 
-const templatesByGroup = new Map<string, string[]>();
-for (const { character, kind, variant, text } of messageTemplates) {
-  const groupKey = variant ? `${character}.${kind}.${variant}` : `${character}.${kind}`;
-  templatesByGroup.set(groupKey, [...(templatesByGroup.get(groupKey) ?? []), text]);
-}
+/** Returns the templates of one character by `MessageKey`. */
+const indexTemplates = memoizeByString((character) => {
+  const templatesByKey = new Map<string, string[]>();
+  for (const { kind, variant, text } of messageTemplates.filter(
+    (item) => item.character === character,
+  )) {
+    const key = variant ? `${kind}.${variant}` : kind;
+    templatesByKey.set(key, [...(templatesByKey.get(key) ?? []), text]);
+  }
+  return templatesByKey;
+});
 
 const sumCharacterCodes = memoizeByString((text): number => {
   let sum = 0;
@@ -53,7 +60,7 @@ const sumCharacterCodes = memoizeByString((text): number => {
 
 /** Rotates through the group by date, so the choice is stable and consecutive days differ. */
 export const selectMessage = ({ character, key, date, vow }: MessageRequest): string => {
-  const templates = templatesByGroup.get(`${character}.${key}`) ?? [];
+  const templates = indexTemplates(character).get(key) ?? [];
   const rotation = getEpochDay(date) + sumCharacterCodes(vow?.id ?? '');
   const template = templates.at(rotation % templates.length);
   if (template === undefined) {

@@ -9,7 +9,8 @@ const sharedColors = {
   cravingStart: '#D9590F',
   cravingEnd: '#9A3410',
   onCraving: '#FFFFFF',
-  cravingGlow: '#5A2A10',
+  cravingGlow: '#3D1E0E',
+  cravingHalo: '#F5AE451A',
   medalStart: '#FFCF7D',
   medalEnd: '#F0862B',
   medalRim: '#FFDDA6',
@@ -21,7 +22,7 @@ const lightColors = {
   background: '#EDE3D6',
   surface: '#FBF7F1',
   surfaceMuted: '#E6DACA',
-  surfaceTranslucent: '#FBF7F1E6',
+  surfaceTranslucent: '#FBF7F1EE',
   border: '#DCCDBA',
   outline: '#8A735F',
   text: '#21140D',
@@ -34,6 +35,7 @@ const lightColors = {
   onSlipped: '#523C61',
   slippedMark: '#9A82AD',
   chartMuted: '#A5836A',
+  todayOutline: '#6B3F22',
 } as const;
 
 export type ColorName = keyof typeof lightColors;
@@ -45,7 +47,7 @@ const darkColors: ColorPalette = {
   background: '#17100C',
   surface: '#261B15',
   surfaceMuted: '#362820',
-  surfaceTranslucent: '#261B15E6',
+  surfaceTranslucent: '#261B15EE',
   border: '#403026',
   outline: '#8F7967',
   text: '#F6EDE2',
@@ -58,6 +60,7 @@ const darkColors: ColorPalette = {
   onSlipped: '#E6DAF0',
   slippedMark: '#9A82AD',
   chartMuted: '#94704F',
+  todayOutline: '#F6EDE2',
 };
 
 export const palettes: Record<ThemeName, ColorPalette> = { light: lightColors, dark: darkColors };

@@ -1,0 +1,61 @@
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ToastBar, type ToastContent } from '../components/common/ToastBar';
+import type { OperationResult } from '../domain/result';
+import type { ErrorCode } from '../i18n/locales/en/errors';
+import { useRequiredContext } from './useRequiredContext';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
+
+type ShowToast = (content: ToastContent) => void;
+
+const ToastContext = createContext<ShowToast | undefined>(undefined);
+
+export const ToastHost = ({ children }: PropsWithChildren): ReactNode => {
+  const [content, setContent] = useState<ToastContent>();
+
+  useEffect(() => {
+    if (!content) return undefined;
+    AccessibilityInfo.announceForAccessibility(content.message);
+    const isBrief = content.tone === 'success' && !content.action;
+    const timeout = setTimeout(
+      () => setContent(undefined),
+      isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [content]);
+
+  return (
+    <ToastContext value={setContent}>
+      {children}
+      {content && <ToastBar content={content} onDismiss={() => setContent(undefined)} />}
+    </ToastContext>
+  );
+};
+
+export const useShowToast = (): ShowToast => useRequiredContext(ToastContext, 'ToastContext');
+
+type ReportFailure = (operation: Promise<OperationResult<unknown, ErrorCode>>) => Promise<boolean>;
+
+/** Returns a function that awaits an operation, shows its error, and resolves to its success. */
+export const useReportFailure = (): ReportFailure => {
+  const showToast = useShowToast();
+  const { t } = useTranslation();
+  return useCallback(
+    async (operation) => {
+      const result = await operation;
+      if (!result.ok) showToast({ tone: 'error', message: t(`errors.${result.error}`) });
+      return result.ok;
+    },
+    [showToast, t],
+  );
+};
