@@ -1,0 +1,50 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/common/Button';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { SummaryReport } from '../../components/vow/SummaryReport';
+import { useActions, useVowRecord } from '../../context/AppContext';
+import { useReportFailure } from '../../context/ToastContext';
+import { useOpenVowForm } from '../../hooks/useOpenVowForm';
+import { useVowStatus } from '../../hooks/useVowStatus';
+import type { StackScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme/metrics';
+
+export const VowSummaryScreen = ({
+  navigation,
+  route,
+}: StackScreenProps<'VowSummary'>): ReactNode => {
+  const { t } = useTranslation();
+  const { markSummarySeen } = useActions();
+  const reportFailure = useReportFailure();
+  const openVowForm = useOpenVowForm();
+  const { vowId } = route.params;
+  const record = useVowRecord(vowId);
+  const hasEnded = useVowStatus(vowId) === 'ended';
+
+  useEffect(() => {
+    // Clearing the last day's answer on its own evening makes the vow active again.
+    if (hasEnded) void reportFailure(markSummarySeen(vowId));
+    else navigation.popToTop();
+  }, [hasEnded, markSummarySeen, navigation, reportFailure, vowId]);
+
+  if (!record) return null;
+  return (
+    <ScrollScreen footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
+      <View style={styles.report}>
+        <SummaryReport record={record} />
+        <Button
+          label={t('summary.repeat')}
+          icon="refresh"
+          variant="outlined"
+          onPress={() => openVowForm({ sourceVowId: vowId })}
+        />
+      </View>
+    </ScrollScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  report: { gap: spacing.md, paddingTop: spacing.sm },
+});
