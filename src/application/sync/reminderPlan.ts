@@ -16,7 +16,9 @@ const renderContent = (
 ): ReminderContent => {
   const { kind, date, vowIds } = payload;
   const { character, hideVowNames } = settings;
-  const vows = hideVowNames ? [] : vowIds.flatMap((vowId) => records.get(vowId)?.vow ?? []);
+  const vows = (hideVowNames ? [] : vowIds)
+    .map((vowId) => records.get(vowId)?.vow)
+    .filter((vow) => vow !== undefined);
   const title = vows.map(getVowTitle).join(' · ') || appName;
   const onlyVow = vows.length === 1 ? vows[0] : undefined;
 
@@ -33,13 +35,11 @@ const renderContent = (
 export const buildReminderPlan = (data: PlanData, now: Moment): ReminderPlan => {
   const appName = i18n.t('common.appName');
   const entries = planReminderSlots(data.records, data.settings, now).map(
-    ({ id, date, time, payload, answeredPayload }) => ({
-      id,
-      date,
-      time,
-      ...renderContent(payload, data, appName),
-      answeredContent: answeredPayload && renderContent(answeredPayload, data, appName),
-    }),
+    ({ id, date, time, payload, answeredPayload }) => {
+      const { title, body } = renderContent(payload, data, appName);
+      const answeredContent = answeredPayload && renderContent(answeredPayload, data, appName);
+      return { id, date, time, title, body, payload, answeredContent };
+    },
   );
   return {
     entries,
