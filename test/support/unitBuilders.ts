@@ -11,7 +11,7 @@ import {
 } from './builders';
 
 export type AnswerEvent = Extract<SharedEvent, { type: 'answer' }>;
-export type CravingEvent = Extract<SharedEvent, { type: 'craving' }>;
+type CravingEvent = Extract<SharedEvent, { type: 'craving' }>;
 type RecordOptions = Parameters<typeof createRecord>[0];
 
 export const TIME_ZONES = ['UTC', 'America/New_York', 'Europe/Berlin', 'Pacific/Auckland'];
