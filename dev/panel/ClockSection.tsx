@@ -8,6 +8,10 @@ const TIME_ZONES = ['UTC', 'Europe/Berlin', 'America/New_York', 'Pacific/Aucklan
 export const ClockSection = ({ session: { fakes, store }, runCommand }: PanelProps): ReactNode => {
   const { clock } = fakes;
   const { date, time, timeZone } = readClock(clock);
+  const shiftClockDate = (dayCount: number): void => {
+    const now = readClock(clock);
+    clock.setLocalTime(shiftDate(now.date, dayCount), now.time);
+  };
   // Each change also counts as a return to the foreground.
   const changeClock = (command: () => unknown): void =>
     runCommand(() => {
@@ -23,10 +27,10 @@ export const ClockSection = ({ session: { fakes, store }, runCommand }: PanelPro
         commands={{
           '+3 minutes': () => clock.advance(180_000),
           '+1 hour': () => clock.advance(3_600_000),
-          '21:05': () => clock.setLocalTime(date, '21:05'),
-          '+1 day': () => clock.setLocalTime(shiftDate(date, 1), time),
-          '+7 days': () => clock.setLocalTime(shiftDate(date, 7), time),
-          '-1 day': () => clock.setLocalTime(shiftDate(date, -1), time),
+          '21:05': () => clock.setLocalTime(readClock(clock).date, '21:05'),
+          '+1 day': () => shiftClockDate(1),
+          '+7 days': () => shiftClockDate(7),
+          '-1 day': () => shiftClockDate(-1),
         }}
       />
       <CommandRow

@@ -31,7 +31,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactN
   const renderTab = (name: keyof TabRoutes): ReactNode => {
     const route = state.routes.find((candidate) => candidate.name === name);
     const isSelected = route === state.routes[state.index];
-    const color = isSelected ? 'primary' : 'textMuted';
+    const color = isSelected ? 'accent' : 'textMuted';
     const selectTab = (): void => {
       navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
       navigation.navigate(name);

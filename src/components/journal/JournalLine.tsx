@@ -29,7 +29,7 @@ export const JournalLine = memo(function JournalLine({ entry, caption }: Props):
         <ThemedText variant="caption" color="textMuted">
           {caption}
         </ThemedText>
-        <Icon name="pencil" color="textMuted" size={14} />
+        <Icon name="create-outline" color="textMuted" size={16} />
       </View>
       <ThemedText>{entry.text}</ThemedText>
     </Touchable>

@@ -47,19 +47,6 @@ export const TermCalendar = ({ record }: Props): ReactNode => {
       <ThemedText variant="heading" role="heading">
         {`${formatDayMonth(vow.startDate)} – ${formatDayMonth(getEndDate(vow))}`}
       </ThemedText>
-      <View aria-hidden style={styles.week}>
-        {weekdays.map(({ index, initial }) => (
-          <ThemedText
-            key={index}
-            variant="caption"
-            color="textMuted"
-            isCentered
-            style={styles.column}
-          >
-            {initial}
-          </ThemedText>
-        ))}
-      </View>
       {months.map(({ firstDay, weeks }) => (
         <View key={firstDay.date} style={styles.month}>
           {months.length > 1 && (
@@ -67,6 +54,19 @@ export const TermCalendar = ({ record }: Props): ReactNode => {
               {formatMonth(firstDay.date)}
             </ThemedText>
           )}
+          <View aria-hidden style={styles.week}>
+            {weekdays.map(({ index, initial }) => (
+              <ThemedText
+                key={index}
+                variant="caption"
+                color="textMuted"
+                isCentered
+                style={styles.column}
+              >
+                {initial}
+              </ThemedText>
+            ))}
+          </View>
           {weeks.map((week, weekIndex) => (
             <View key={weekIndex} style={styles.week}>
               {week.map((day, columnIndex) => (
@@ -101,7 +101,7 @@ export const TermCalendar = ({ record }: Props): ReactNode => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  month: { gap: spacing.xs },
+  month: { gap: spacing.xs, marginTop: spacing.xs },
   week: { flexDirection: 'row', gap: spacing.xs },
   column: { flex: 1 },
   legend: {

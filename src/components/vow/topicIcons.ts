@@ -6,5 +6,5 @@ export const TOPIC_ICONS: Record<Topic, IconName> = {
   cigarettes: 'logo-no-smoking',
   scrolling: 'phone-portrait-outline',
   lateCoffee: 'cafe-outline',
-  custom: 'pencil-outline',
+  custom: 'create-outline',
 };

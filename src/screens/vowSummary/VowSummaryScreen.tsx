@@ -31,20 +31,29 @@ export const VowSummaryScreen = ({
 
   if (!record) return null;
   return (
-    <ScrollScreen footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
-      <View style={styles.report}>
-        <SummaryReport record={record} />
-        <Button
-          label={t('summary.repeat')}
-          icon="refresh"
-          variant="outlined"
-          onPress={() => openVowForm({ sourceVowId: vowId })}
-        />
-      </View>
+    <ScrollScreen
+      footer={
+        <View style={styles.actions}>
+          <Button
+            label={t('summary.repeat')}
+            variant="outlined"
+            style={styles.action}
+            onPress={() => openVowForm({ sourceVowId: vowId })}
+          />
+          <Button
+            label={t('common.done')}
+            style={styles.action}
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+      }
+    >
+      <SummaryReport record={record} />
     </ScrollScreen>
   );
 };
 
 const styles = StyleSheet.create({
-  report: { gap: spacing.md, paddingTop: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

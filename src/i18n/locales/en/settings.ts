@@ -3,7 +3,7 @@ export const settingsText = {
     step: 'Step {{step}} of {{total}}',
     tagline: 'Give one thing up for a while, and watch a small fire grow.',
     oneQuestion: 'One question each evening',
-    oneQuestionNote: 'A slip never restarts a vow. Silence is never a slip.',
+    oneQuestionNote: 'No restarts. Silence is never a slip.',
     private: 'Only on your phone',
     privateNote: 'No account, no server, no tracking.',
     understand: 'I understand',

@@ -19,7 +19,7 @@ import { createThemedStyles, useColors } from '../../../theme/ThemeContext';
 
 const MAX_RING_SIZE = 300;
 const RING_WIDTH = 8;
-const EXHALED_SCALE = 0.68;
+const EXHALED_SCALE = 0.76;
 
 interface Props {
   elapsedSec: number;

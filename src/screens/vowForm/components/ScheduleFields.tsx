@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { ChoiceGroup } from '../../../components/common/ChoiceGroup';
 import { FieldError } from '../../../components/common/FieldError';
+import { ListRow } from '../../../components/common/ListRow';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/common/Section';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { useToday } from '../../../context/AppContext';
@@ -28,6 +30,31 @@ export const ScheduleFields = ({
   const { formatLongDate } = useFormats();
   const [today, tomorrow] = listStartDates(useToday());
   const lock = record && findScheduleLock(record, today);
+  const lastDate = formatLongDate(shiftDate(draft.startDate, draft.termDays - 1));
+  // A change made before midnight locked its field stays editable, so that it can be reverted.
+  const hasStoredStart = draft.startDate === record?.vow.startDate;
+  const hasStoredTerm = draft.termDays === record?.vow.termDays;
+  const footnote = lock && t(`vowForm.locks.${lock}`);
+
+  if (lock === 'dayOnePassed' && hasStoredStart && hasStoredTerm) {
+    return (
+      <Section title={t('vowForm.schedule')} footnote={footnote}>
+        <RowGroup>
+          <ListRow
+            icon="hourglass-outline"
+            label={t('vowForm.term')}
+            value={t('common.dayCount', { count: draft.termDays })}
+          />
+          <ListRow
+            icon="calendar-outline"
+            label={t('vowForm.start')}
+            value={formatLongDate(draft.startDate)}
+          />
+        </RowGroup>
+      </Section>
+    );
+  }
+
   const startChoices =
     record && lock === 'dayOnePassed'
       ? [{ value: record.vow.startDate, label: formatLongDate(record.vow.startDate) }]
@@ -35,12 +62,8 @@ export const ScheduleFields = ({
           { value: today, label: t('common.today') },
           { value: tomorrow, label: t('common.tomorrow') },
         ];
-  // A change made before midnight locked the field stays editable, so that it can be reverted.
-  const isTermDisabled = lock === 'dayOnePassed' && draft.termDays === record?.vow.termDays;
-  const isStartDisabled = lock !== undefined && draft.startDate === record?.vow.startDate;
-
   return (
-    <Section title={t('vowForm.schedule')} footnote={lock && t(`vowForm.locks.${lock}`)}>
+    <Section title={t('vowForm.schedule')} footnote={footnote}>
       <Card style={styles.card}>
         <ChoiceGroup
           label={t('vowForm.term')}
@@ -50,7 +73,7 @@ export const ScheduleFields = ({
             label: t('common.dayCount', { count: value }),
           }))}
           selectedValue={draft.termDays}
-          isDisabled={isTermDisabled}
+
           onSelect={(termDays) => updateDraft({ termDays })}
         />
         <FieldError message={getFieldError('termDays')} />
@@ -59,14 +82,12 @@ export const ScheduleFields = ({
           appearance="segments"
           choices={startChoices}
           selectedValue={draft.startDate}
-          isDisabled={isStartDisabled}
+          isDisabled={lock !== undefined && hasStoredStart}
           onSelect={(startDate) => updateDraft({ startDate })}
         />
         <FieldError message={getFieldError('startDate')} />
         <ThemedText variant="caption" color="textMuted" isCentered>
-          {t('vowForm.lastDay', {
-            date: formatLongDate(shiftDate(draft.startDate, draft.termDays - 1)),
-          })}
+          {t('vowForm.lastDay', { date: lastDate })}
         </ThemedText>
       </Card>
     </Section>
