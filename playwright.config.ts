@@ -5,6 +5,8 @@ const PORT = 8123;
 const SMALL_PHONE = { width: 320, height: 568 };
 const LARGE_PHONE = { width: 390, height: 844 };
 
+const executablePath = findChromium();
+
 const screenshotProjects = [SMALL_PHONE, LARGE_PHONE].flatMap((viewport) =>
   (['light', 'dark'] as const).map((colorScheme) => ({
     name: `screenshots-${viewport.width}-${colorScheme}`,
@@ -23,7 +25,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 15_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath },
   },
   webServer: {
     command: `expo serve dev/dist --port ${PORT}`,
@@ -33,5 +35,20 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'test/e2e/journeys', use: { viewport: LARGE_PHONE } },
     ...screenshotProjects,
+    {
+      name: 'screenshots-320-large-text',
+      testDir: 'test/e2e/screenshots',
+      metadata: { fontScale: 2 },
+      use: { viewport: SMALL_PHONE, deviceScaleFactor: 2 },
+    },
+    {
+      name: 'bench',
+      testDir: 'bench/screens',
+      timeout: 600_000,
+      use: {
+        viewport: LARGE_PHONE,
+        launchOptions: { executablePath, args: ['--js-flags=--jitless'] },
+      },
+    },
   ],
 });

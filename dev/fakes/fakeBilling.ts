@@ -1,7 +1,7 @@
 import { fail, succeed } from '../../src/domain/result';
 import type { Billing, BillingError, Entitlement } from '../../src/services/types/billing';
 
-export type FakePurchaseOutcome = 'success' | 'pending' | BillingError;
+type FakePurchaseOutcome = 'success' | 'pending' | BillingError;
 
 export interface FakeBilling extends Billing {
   /** The result of the next purchase. `offline` also fails the price and the restore. */

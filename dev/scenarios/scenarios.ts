@@ -13,6 +13,7 @@ export const SCENARIO_NAMES = [
   'plus-tier',
   'long-text',
   'damaged-record',
+  'typical-history',
   'large-history',
 ] as const;
 
@@ -114,6 +115,12 @@ export const buildScenario = (name: ScenarioName, now: Moment): Scenario => {
     records: samples.map((sample) => buildSampleRecord(sample, now)),
   });
 
+  const buildHistory = (yearCount: number): Scenario => ({
+    now,
+    settings: PLUS,
+    records: generateHistory({ yearCount, today: now.date, seed: 1 }),
+  });
+
   switch (name) {
     case 'fresh-install':
       return { now, settings: undefined, records: [] };
@@ -139,11 +146,9 @@ export const buildScenario = (name: ScenarioName, now: Moment): Scenario => {
         ...build([SCROLLING]),
         rawValues: { 'vow:damaged': '{"type":"vow","schemaVersion":1,"data":{"vo' },
       };
+    case 'typical-history':
+      return buildHistory(1);
     case 'large-history':
-      return {
-        now,
-        settings: PLUS,
-        records: generateHistory({ yearCount: 10, today: now.date, seed: 1 }),
-      };
+      return buildHistory(10);
   }
 };

@@ -10,7 +10,7 @@ import type { FakeServices } from '../fakes/fakeServices';
 import type { Scenario } from './scenarios';
 
 /** Awards that the scenario's history earned count as already celebrated. */
-export const serializeScenario = ({
+const serializeScenario = ({
   now,
   settings,
   records,

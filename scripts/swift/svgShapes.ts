@@ -1,6 +1,6 @@
 // Reads the subset of SVG that src/components/companion/companionArt.ts emits.
 
-export type Attributes = Record<string, string | undefined>;
+type Attributes = Record<string, string | undefined>;
 
 export interface SvgShape {
   tag: string;

@@ -30,6 +30,8 @@ export interface StoreState extends UserData {
   reminderPermission: ReminderPermission | undefined;
   requestedQuestion: RequestedQuestion | undefined;
   reminderNotice: ReminderNotice | undefined;
+  /** The confirmation of an action that was saved outside the foreground. */
+  deferredNotice: { notice: ReminderNotice; epochMs: number } | undefined;
 }
 
 export const EMPTY_USER_DATA: UserData = {
@@ -48,4 +50,5 @@ export const createInitialState = (now: Moment): StoreState => ({
   reminderPermission: undefined,
   requestedQuestion: undefined,
   reminderNotice: undefined,
+  deferredNotice: undefined,
 });

@@ -4,7 +4,7 @@ import { compareStrings } from './text';
 export const CRAVING_DURATION_SEC = 180;
 export const BREATH_PHASE_SEC = { inhale: 4, hold: 4, exhale: 6 } as const;
 
-export type BreathPhase = keyof typeof BREATH_PHASE_SEC;
+type BreathPhase = keyof typeof BREATH_PHASE_SEC;
 
 export interface BreathPosition {
   phase: BreathPhase;
@@ -35,7 +35,7 @@ const isLaterCopy = (session: CravingSession, stored: CravingSession): boolean =
   stored.outcome === 'abandoned' &&
   (session.outcome !== 'abandoned' || session.durationSec > stored.durationSec);
 
-export const compareSessions = (left: CravingSession, right: CravingSession): number =>
+const compareSessions = (left: CravingSession, right: CravingSession): number =>
   compareStrings(left.startedAt, right.startedAt) || compareStrings(left.id, right.id);
 
 /** Merges `sessions` by id. Returns `record` itself if none is new or later. */

@@ -6,7 +6,7 @@ import { compareStrings } from './text';
 import { findDayEntry } from './vowRecord';
 
 export const TRIGGER_CATEGORIES = [...TRIGGERS, 'notGiven'] as const;
-export type TriggerCategory = (typeof TRIGGER_CATEGORIES)[number];
+type TriggerCategory = (typeof TRIGGER_CATEGORIES)[number];
 export type TriggerCounts = Record<TriggerCategory, number>;
 export type TriggerPattern = TriggerCategory | 'tied' | 'noSlips';
 

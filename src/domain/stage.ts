@@ -18,7 +18,7 @@ export interface NextStage {
   remainingHeldDays: number;
 }
 
-export const getStageForHeldDays = (heldCount: number): Stage =>
+const getStageForHeldDays = (heldCount: number): Stage =>
   STAGES.findLast((stage) => heldCount >= MIN_HELD_DAYS[stage]) ?? 'spark';
 
 export const getStage = (record: VowRecord): Stage =>

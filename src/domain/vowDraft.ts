@@ -16,7 +16,7 @@ export interface VowDraft {
   checkinTime: LocalTime | undefined;
 }
 
-export type DraftError =
+type DraftError =
   | 'titleRequired'
   | 'titleTooLong'
   | 'reasonTooLong'

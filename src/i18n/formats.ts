@@ -15,7 +15,7 @@ export interface FormatPreferences {
   firstWeekday: number;
 }
 
-export interface WeekdayName {
+interface WeekdayName {
   /** 0 is Sunday. */
   index: number;
   initial: string;

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 /** Tuesday 19 January 2027, 20:30 in Berlin. */
 export const START_TIME = new Date('2027-01-19T19:30:00Z');
@@ -19,7 +19,8 @@ export const waitForSheet = (page: Page) =>
 
 export const openScenario = async (page: Page, scenario: string) => {
   await page.clock.setFixedTime(START_TIME);
-  await page.goto(`/?scenario=${scenario}`);
+  const { fontScale = 1 } = test.info().project.metadata;
+  await page.goto(`/?scenario=${scenario}&fontScale=${fontScale}`);
   await page.getByRole('heading').first().waitFor();
 };
 

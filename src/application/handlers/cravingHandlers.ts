@@ -5,13 +5,13 @@ import type { HandlerContext, WriteResult } from '../handlerContext';
 import { updateRecord } from '../persistence/commits';
 
 /** Identifies a running session. */
-export interface CravingHandle {
+interface CravingHandle {
   id: string;
   vowId: string;
   startEpochMs: number;
 }
 
-export type CravingWriteResult = WriteResult<void, 'vowNotFound' | 'cravingNotFinished'>;
+type CravingWriteResult = WriteResult<void, 'vowNotFound' | 'cravingNotFinished'>;
 
 export interface CravingHandlers {
   createCravingHandle(vowId: string): CravingHandle;

@@ -16,7 +16,7 @@ import {
 import { EMPTY_USER_DATA } from '../state';
 import { refreshEntitlement } from './purchaseHandlers';
 
-export type PickBackupError = BackupError | { cause: PickFileError };
+type PickBackupError = BackupError | { cause: PickFileError };
 
 export interface DataHandlers {
   exportData(): Promise<WriteResult<void, 'exportFailed'>>;

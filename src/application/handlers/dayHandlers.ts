@@ -6,7 +6,7 @@ import { updateRecord } from '../persistence/commits';
 
 export type DayWriteResult = WriteResult<void, JournalError | 'vowNotFound'>;
 
-export interface DayAnswer extends Omit<AnswerInput, 'source'> {
+interface DayAnswer extends Omit<AnswerInput, 'source'> {
   /** Defaults to `app`. */
   source?: AnswerInput['source'];
   /** Replaces the day's journal line in the same write. Undefined leaves the line as it is. */

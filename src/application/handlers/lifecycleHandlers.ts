@@ -2,6 +2,7 @@ import { succeed } from '../../domain/result';
 import type { HandlerContext, WriteResult } from '../handlerContext';
 import { commitDerivedData } from '../persistence/commits';
 import { refreshEntitlement } from './purchaseHandlers';
+import { publishDeferredNotice } from './reminderActionHandler';
 import { mergePendingEvents } from './sharedEventHandlers';
 
 export interface LifecycleHandlers {
@@ -48,6 +49,7 @@ export const createLifecycleHandlers = (context: HandlerContext): LifecycleHandl
     activate: async () => {
       const isLaunch = context.getState().activationCount === 0;
       context.setState({ isForeground: true });
+      publishDeferredNotice(context);
       await mergePendingEvents(context);
       if (!(await updateDerivedData()).ok) return;
 

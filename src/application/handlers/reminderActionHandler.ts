@@ -15,6 +15,8 @@ import { mergePendingEvents } from './sharedEventHandlers';
 type Refusal = 'alreadyAnswered' | 'outsideAnswerWindow' | 'vowNotFound';
 type ActionResult = WriteResult<ReminderNotice | undefined, Refusal>;
 
+const MAX_NOTICE_AGE_MS = 5000;
+
 /** Answers only the open days, so a duplicate delivery changes nothing. */
 const answerOpenDays = async (
   context: HandlerContext,
@@ -76,6 +78,20 @@ export const handleReminderAction = async (
   } else if (!result.ok) {
     const body = i18n.t(`reminderNotices.${result.error}`);
     await context.services.reminders.replaceWithMessage(action.reminderId, body);
+  } else if (result.value) {
+    const epochMs = context.services.clock.getEpochMs();
+    context.setState({ deferredNotice: { notice: result.value, epochMs } });
   }
   await context.synchronizer.waitUntilIdle();
+};
+
+/** An iOS action opens the app and can finish first, so a recent confirmation is still shown. */
+export const publishDeferredNotice = ({ getState, setState, services }: HandlerContext): void => {
+  const { deferredNotice } = getState();
+  if (!deferredNotice) return;
+  const isRecent = services.clock.getEpochMs() - deferredNotice.epochMs <= MAX_NOTICE_AGE_MS;
+  setState({
+    deferredNotice: undefined,
+    reminderNotice: isRecent ? deferredNotice.notice : undefined,
+  });
 };

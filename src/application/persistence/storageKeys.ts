@@ -2,7 +2,7 @@ import type { UnreadableRecord } from '../../domain/schemas';
 
 export const SETTINGS_KEY = 'settings';
 export const AWARDS_KEY = 'awards';
-export const VOW_KEY_PREFIX = 'vow:';
+const VOW_KEY_PREFIX = 'vow:';
 
 export const getVowKey = (vowId: string): string => VOW_KEY_PREFIX + vowId;
 

@@ -19,6 +19,10 @@ import { getVowMessage, getVowTitle } from '../vowText';
 
 type SnapshotData = Pick<UserData, 'records' | 'settings'>;
 
+// Translating is the slowest part of a snapshot, and the language is fixed while the app runs.
+const WIDGET_TEXT = i18n.t('widget', { returnObjects: true });
+const STAGE_NAMES = i18n.t('stages', { returnObjects: true });
+
 const listLabelledDays = memoizeByReference((vow: Vow): SnapshotDay[] =>
   listTermDates(vow).map((date, index) => ({
     date,
@@ -43,11 +47,11 @@ const buildVow = (record: VowRecord, settings: Settings, today: LocalDate): Snap
   return {
     id: vow.id,
     title: getVowTitle(vow),
-    publicTitle: settings.hideVowNames ? i18n.t('widget.hiddenTitle') : getVowTitle(vow),
+    publicTitle: settings.hideVowNames ? WIDGET_TEXT.hiddenTitle : getVowTitle(vow),
     reason: vow.reason || getVowMessage(settings.character, 'craving', vow, today),
     termDays: vow.termDays,
     stage,
-    stageName: i18n.t(`stages.${stage}`),
+    stageName: STAGE_NAMES[stage],
     days: buildDays(record, shiftDate(today, -1)),
   };
 };
@@ -78,7 +82,7 @@ export const buildSnapshot = (
       holdSec: BREATH_PHASE_SEC.hold,
       exhaleSec: BREATH_PHASE_SEC.exhale,
     },
-    text: i18n.t('widget', { returnObjects: true }),
+    text: WIDGET_TEXT,
     vows: records.map((record) => buildVow(record, data.settings, now.date)),
     timeline: buildWidgetTimeline(records, now.date),
     reminders: plannedReminders

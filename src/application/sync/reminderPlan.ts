@@ -9,17 +9,18 @@ import { getVowMessage, getVowTitle } from '../vowText';
 
 type PlanData = Pick<UserData, 'records' | 'settings'>;
 
+const APP_NAME = i18n.t('common.appName');
+
 const renderContent = (
   payload: ReminderPayload,
   { records, settings }: PlanData,
-  appName: string,
 ): ReminderContent => {
   const { kind, date, vowIds } = payload;
   const { character, hideVowNames } = settings;
   const vows = (hideVowNames ? [] : vowIds)
     .map((vowId) => records.get(vowId)?.vow)
     .filter((vow) => vow !== undefined);
-  const title = vows.map(getVowTitle).join(' · ') || appName;
+  const title = vows.map(getVowTitle).join(' · ') || APP_NAME;
   const onlyVow = vows.length === 1 ? vows[0] : undefined;
 
   if (kind === 'extra' || kind === 'summaryReady' || kind === 'renewal') {
@@ -33,11 +34,10 @@ const renderContent = (
 
 /** Adds the companion's text to the planned slots. It is a pure function of its arguments. */
 export const buildReminderPlan = (data: PlanData, now: Moment): ReminderPlan => {
-  const appName = i18n.t('common.appName');
   const entries = planReminderSlots(data.records, data.settings, now).map(
     ({ id, date, time, payload, answeredPayload }) => {
-      const { title, body } = renderContent(payload, data, appName);
-      const answeredContent = answeredPayload && renderContent(answeredPayload, data, appName);
+      const { title, body } = renderContent(payload, data);
+      const answeredContent = answeredPayload && renderContent(answeredPayload, data);
       return { id, date, time, title, body, payload, answeredContent };
     },
   );

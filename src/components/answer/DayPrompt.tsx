@@ -68,6 +68,6 @@ export const DayPrompt = ({ record, questionDate, statusDate }: Props): ReactNod
 
 const styles = StyleSheet.create({
   prompt: { gap: spacing.sm },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1, paddingHorizontal: spacing.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.xs },
 });

@@ -76,7 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs,
   },
   chip: {
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.hero,
     backgroundColor: colors.surfaceMuted,
   },

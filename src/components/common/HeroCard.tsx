@@ -1,10 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/ThemeContext';
-
-const MAX_ROW_FONT_SCALE = 1.3;
 
 interface Props {
   children: ReactNode;
@@ -14,8 +13,8 @@ interface Props {
 
 export const HeroCard = ({ children, direction }: Props): ReactNode => {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
-  const isRow = direction === 'row' && fontScale <= MAX_ROW_FONT_SCALE;
+  const isLargeText = useIsLargeText();
+  const isRow = direction === 'row' && !isLargeText;
   return (
     <LinearGradient
       colors={[colors.heroStart, colors.heroEnd]}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
@@ -31,10 +32,11 @@ export const ListRow = ({
   isDestructive,
   requirement,
 }: Props): ReactNode => {
+  const isLargeText = useIsLargeText();
   const accessibleName = [label, value ?? requirement].filter(Boolean).join(': ');
   const content = (
     <>
-      <Icon name={icon} color={isDestructive ? 'destructive' : 'accent'} />
+      {!isLargeText && <Icon name={icon} color={isDestructive ? 'destructive' : 'accent'} />}
       <View style={styles.body}>
         <View style={styles.line}>
           <ThemedText color={isDestructive ? 'destructive' : 'text'}>{label}</ThemedText>

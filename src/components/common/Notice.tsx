@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/metrics';
 import { Card, useCardStyles } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -18,13 +19,14 @@ interface Props {
 
 export const Notice = ({ icon, title, body, isError, isAnnounced, onPress }: Props): ReactNode => {
   const { card } = useCardStyles();
+  const isLargeText = useIsLargeText();
   useEffect(() => {
     if (isAnnounced) AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
   }, [isAnnounced, title, body]);
 
   const content = (
     <>
-      <Icon name={icon} color={isError ? 'destructive' : 'accent'} size={24} />
+      {!isLargeText && <Icon name={icon} color={isError ? 'destructive' : 'accent'} size={24} />}
       <View style={styles.text}>
         <ThemedText variant="label">{title}</ThemedText>
         <ThemedText variant="caption" color="textMuted">

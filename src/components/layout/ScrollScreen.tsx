@@ -6,6 +6,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { ScreenFrame, useContentStyle } from './ScreenFrame';
@@ -16,7 +17,7 @@ const KEYBOARD_CLEARANCE = sizes.button * 2 + spacing.lg;
 interface Props {
   header?: ReactNode;
   children: ReactNode;
-  /** Stays at the bottom of the screen, and above the keyboard. */
+  /** Stays above the home bar and the keyboard. At large text sizes it scrolls with the content. */
   footer?: ReactNode;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
@@ -25,6 +26,8 @@ export const ScrollScreen = ({ header, children, footer, scrollRef }: Props): Re
   const styles = useStyles();
   const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const isFooterFixed = footer !== undefined && !isLargeText;
   return (
     <ScreenFrame>
       {header}
@@ -32,11 +35,12 @@ export const ScrollScreen = ({ header, children, footer, scrollRef }: Props): Re
         ref={scrollRef}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[contentStyle, footer !== undefined && styles.aboveFooter]}
+        contentContainerStyle={[contentStyle, isFooterFixed && styles.aboveFooter]}
       >
         {children}
+        {!isFooterFixed && footer}
       </KeyboardAwareScrollView>
-      {footer && (
+      {isFooterFixed && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
             {footer}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getVowTitle } from '../../application/vowText';
 import type { VowRecord } from '../../domain/schemas';
 import { getStage } from '../../domain/stage';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/metrics';
 import { ThemedText } from '../common/ThemedText';
 import type { Face } from '../companion/companionArt';
@@ -16,20 +17,35 @@ interface Props {
 }
 
 /** A vow's companion, title and one line of status. */
-export const VowHeading = ({ record, subtitle, face, accessory }: Props): ReactNode => (
-  <View style={styles.heading}>
-    <StillCompanion stage={getStage(record)} face={face} size={52} hasTile />
-    <View style={styles.text}>
+export const VowHeading = ({ record, subtitle, face, accessory }: Props): ReactNode => {
+  const isLargeText = useIsLargeText();
+  const text = (
+    <View style={[styles.text, !isLargeText && styles.betweenControls]}>
       <ThemedText variant="heading">{getVowTitle(record.vow)}</ThemedText>
       <ThemedText variant="caption" color="textMuted">
         {subtitle}
       </ThemedText>
     </View>
-    {accessory}
-  </View>
-);
+  );
+  return (
+    <View style={styles.text}>
+      <View style={styles.heading}>
+        <StillCompanion stage={getStage(record)} face={face} size={52} hasTile />
+        {!isLargeText && text}
+        {accessory}
+      </View>
+      {isLargeText && text}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: spacing.xxs },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  text: { gap: spacing.xxs },
+  betweenControls: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { getVowStatus, listRecordsEndingFrom } from '../vowStatus';
 import { listDailySlots, type ReminderSlot } from './dailySlots';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 /** A long vow fills the plan with questions, so the extras of the nearest days are reserved. */
 const RESERVED_EXTRA_DAY_COUNT = 3;

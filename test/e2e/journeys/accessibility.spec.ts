@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { openScenario, pressControl, waitForSheet } from '../preview';
+import { findControl, openScenario, pressControl, waitForSheet } from '../preview';
 
 const MIN_TARGET_SIZE = 44;
 
@@ -62,4 +62,13 @@ test('nothing moves on Home with reduced motion', async ({ page }) => {
   await page.waitForTimeout(500);
 
   expect(await listTransforms()).toEqual(transformsBefore);
+});
+
+test('a 60-character title wraps at 200% text and both buttons are reachable', async ({ page }) => {
+  await page.goto('/?scenario=long-text&fontScale=2');
+  const title = page.getByText(/^No buying anything online.*paperbacks!$/);
+
+  expect(await title.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+  for (const label of ['Held', 'Slipped'])
+    await findControl(page, label).first().click({ trial: true });
 });

@@ -17,9 +17,9 @@ const scrollOnePage = (page: Page) =>
 
 type Capture = (name: string, maxPageCount?: number) => Promise<void>;
 
-/** Adds `capture`, which writes screenshots/<width>-<theme>/<name>-<page>.png. */
+/** Adds `capture`, which writes screenshots/<variant>/<name>-<page>.png. */
 export const test = baseTest.extend<{ capture: Capture }>({
-  capture: async ({ page, viewport, colorScheme }, provide) => {
+  capture: async ({ page, viewport }, provide, { project }) => {
     const insets = viewport?.width === 390 ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 };
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
@@ -28,7 +28,7 @@ export const test = baseTest.extend<{ capture: Capture }>({
       for (let pageNumber = 1; pageNumber <= maxPageCount; pageNumber += 1) {
         if (pageNumber > 1 && !(await scrollOnePage(page))) break;
         await page.waitForTimeout(SETTLE_MS);
-        const path = `screenshots/${viewport?.width}-${colorScheme}/${name}-${pageNumber}.png`;
+        const path = `screenshots/${project.name.replace('screenshots-', '')}/${name}-${pageNumber}.png`;
         await page.screenshot({ path, style: HIDE_DEV_HANDLE });
       }
     });

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 const isAndroid = Platform.OS === 'android';
 const IOS_PENDING_LIMIT = 64;
 
-export const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 export const DENIED = { status: 'denied', granted: false, canAskAgain: false };
 /** Android 13 reports `denied` before the first prompt, because notifications are not enabled. */
 export const NEVER_ASKED = {

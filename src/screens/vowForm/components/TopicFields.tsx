@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { ChoiceGroup } from '../../../components/common/ChoiceGroup';
 import { Section } from '../../../components/common/Section';
@@ -7,6 +8,7 @@ import { TextField } from '../../../components/common/TextField';
 import { TOPIC_ICONS } from '../../../components/vow/topicIcons';
 import { TOPICS } from '../../../domain/schemas';
 import { MAX_REASON_LENGTH, MAX_TITLE_LENGTH } from '../../../domain/text';
+import { spacing } from '../../../theme/metrics';
 import type { VowFormState } from '../hooks/useVowForm';
 
 interface Props {
@@ -18,7 +20,7 @@ export const TopicFields = ({ form: { draft, updateDraft, getFieldError } }: Pro
   return (
     <>
       <Section title={t('vowForm.topic')}>
-        <Card>
+        <Card style={styles.card}>
           <ChoiceGroup
             label={t('vowForm.topic')}
             appearance="chips"
@@ -58,3 +60,7 @@ export const TopicFields = ({ form: { draft, updateDraft, getFieldError } }: Pro
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+});
