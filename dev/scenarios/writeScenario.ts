@@ -10,12 +10,7 @@ import type { FakeServices } from '../fakes/fakeServices';
 import type { Scenario } from './scenarios';
 
 /** Awards that the scenario's history earned count as already celebrated. */
-const serializeScenario = ({
-  now,
-  settings,
-  records,
-  rawValues = {},
-}: Scenario): StoredValue[] => {
+const serializeScenario = ({ now, settings, records, rawValues = {} }: Scenario): StoredValue[] => {
   if (!settings) return [];
   const data = {
     records: new Map(records.map((record) => [record.vow.id, record])),

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getVowTitle } from '../../application/vowText';
 import { useToday } from '../../context/AppContext';
 import type { LocalDate } from '../../domain/localDate';
@@ -37,16 +38,14 @@ export const AnswerStatus = ({ record, date, onPress }: Props): ReactNode => {
       <FadeInView key={state} initialScale={0.3}>
         <DayMark state={state} size={24} />
       </FadeInView>
-      <ThemedText
-        variant="label"
-        color={state === 'unanswered' ? 'textMuted' : 'text'}
-        style={styles.status}
-      >
-        {status}
-      </ThemedText>
-      <ThemedText variant="label" color="accent">
-        {actionLabel}
-      </ThemedText>
+      <View style={styles.labels}>
+        <ThemedText variant="label" color={state === 'unanswered' ? 'textMuted' : 'text'}>
+          {status}
+        </ThemedText>
+        <ThemedText variant="label" color="accent">
+          {actionLabel}
+        </ThemedText>
+      </View>
     </Touchable>
   );
 };
@@ -54,10 +53,8 @@ export const AnswerStatus = ({ record, date, onPress }: Props): ReactNode => {
 const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
@@ -66,5 +63,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
-  status: { flexGrow: 1 },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 }));

@@ -22,6 +22,7 @@ export const ScreenHeader = ({ title, action }: Props): ReactNode => {
         variant="title"
         role="heading"
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.4}
         style={styles.title}
       >

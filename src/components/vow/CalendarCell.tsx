@@ -1,7 +1,5 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormats } from '../../context/FormatsContext';
-import { getDateParts } from '../../domain/localDate';
+import { memo, type ReactNode } from 'react';
+import { getDateParts, type LocalDate } from '../../domain/localDate';
 import type { TermDay } from '../../domain/vowStats';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
@@ -10,21 +8,22 @@ import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 import { DAY_STATE_APPEARANCE, useDayStateStyles } from './DayMark';
 
-interface Props {
-  day: TermDay;
+interface Props extends TermDay {
+  label: string;
+  hint: string;
   isToday: boolean;
-  isEditable: boolean;
-  onPress: () => void;
+  onOpen: (date: LocalDate) => void;
 }
 
-export const CalendarCell = ({
-  day: { date, state },
+/** A term has up to 90 cells, so each takes finished text and renders only when its day changes. */
+export const CalendarCell = memo(function CalendarCell({
+  date,
+  state,
+  label,
+  hint,
   isToday,
-  isEditable,
-  onPress,
-}: Props): ReactNode => {
-  const { t } = useTranslation();
-  const { formatLongDate } = useFormats();
+  onOpen,
+}: Props): ReactNode {
   const styles = useStyles();
   const stateStyles = useDayStateStyles();
   const { color, icon } = DAY_STATE_APPEARANCE[state];
@@ -32,9 +31,9 @@ export const CalendarCell = ({
 
   return (
     <Touchable
-      label={`${formatLongDate(date)}, ${t(`calendar.spokenStates.${state}`)}`}
-      accessibilityHint={t(isEditable ? 'calendar.editableHint' : 'calendar.readOnlyHint')}
-      onPress={onPress}
+      label={label}
+      accessibilityHint={hint}
+      onPress={() => onOpen(date)}
       style={[styles.cell, stateStyles[state], isToday && styles.today]}
     >
       <ThemedText
@@ -47,7 +46,7 @@ export const CalendarCell = ({
       {icon && <Icon name={icon} color={color} size={13} />}
     </Touchable>
   );
-};
+});
 
 const useStyles = createThemedStyles((colors) => ({
   cell: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.small },

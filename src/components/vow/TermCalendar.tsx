@@ -1,14 +1,14 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../context/AppContext';
 import { useFormats } from '../../context/FormatsContext';
 import { usePresentSheet } from '../../context/SheetContext';
 import { useShowToast } from '../../context/ToastContext';
-import { shiftDate, type LocalDate } from '../../domain/localDate';
+import type { LocalDate } from '../../domain/localDate';
 import type { VowRecord } from '../../domain/schemas';
-import { getEndDate } from '../../domain/term';
-import { listTermDays } from '../../domain/vowStats';
+import { getEndDate, isInAnswerWindow } from '../../domain/term';
+import { listTermDays, type TermDay } from '../../domain/vowStats';
 import { spacing } from '../../theme/metrics';
 import { AnswerSheet } from '../answer/AnswerSheet';
 import { Card } from '../common/Card';
@@ -26,21 +26,37 @@ interface Props {
 /** The whole term. Today and yesterday open the Answer sheet; other days are read-only. */
 export const TermCalendar = ({ record }: Props): ReactNode => {
   const { t } = useTranslation();
-  const { weekdays, formatDayMonth, formatMonth } = useFormats();
+  const { weekdays, formatDayMonth, formatLongDate, formatMonth } = useFormats();
   const presentSheet = usePresentSheet();
   const showToast = useShowToast();
   const today = useToday();
   const { vow } = record;
-  const editableDates = [today, shiftDate(today, -1)];
+
   const months = layOutCalendar(
     listTermDays(record, today),
     weekdays.map(({ index }) => index),
   );
 
-  const openDay = (date: LocalDate): void => {
-    if (editableDates.includes(date)) presentSheet(<AnswerSheet vowId={vow.id} date={date} />);
-    else showToast({ tone: 'info', message: t('calendar.readOnly') });
-  };
+  const text = t('calendar', { returnObjects: true });
+
+  const openDay = useCallback(
+    (date: LocalDate) => {
+      if (isInAnswerWindow(date, today)) presentSheet(<AnswerSheet vowId={vow.id} date={date} />);
+      else showToast({ tone: 'info', message: text.readOnly });
+    },
+    [presentSheet, showToast, text.readOnly, today, vow.id],
+  );
+
+  const renderCell = ({ date, state }: TermDay): ReactNode => (
+    <CalendarCell
+      date={date}
+      state={state}
+      label={`${formatLongDate(date)}, ${text.spokenStates[state]}`}
+      hint={isInAnswerWindow(date, today) ? text.editableHint : text.readOnlyHint}
+      isToday={date === today}
+      onOpen={openDay}
+    />
+  );
 
   return (
     <Card style={styles.card}>
@@ -71,14 +87,7 @@ export const TermCalendar = ({ record }: Props): ReactNode => {
             <View key={weekIndex} style={styles.week}>
               {week.map((day, columnIndex) => (
                 <View key={columnIndex} style={styles.column}>
-                  {day && (
-                    <CalendarCell
-                      day={day}
-                      isToday={day.date === today}
-                      isEditable={editableDates.includes(day.date)}
-                      onPress={() => openDay(day.date)}
-                    />
-                  )}
+                  {day && renderCell(day)}
                 </View>
               ))}
             </View>

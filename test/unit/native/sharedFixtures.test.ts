@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { deflateRawSync } from 'node:zlib';
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { buildSnapshot } from '../../../src/application/sync/buildSnapshot';
 import { buildReminderPlan } from '../../../src/application/sync/reminderPlan';
 import { getBreathPosition } from '../../../src/domain/craving';
 import { mergeSharedEvent, parseSharedEvent } from '../../../src/domain/sharedEvents';
+import { sharedSnapshotSchema } from '../../../src/domain/sharedSnapshot';
 import { findDayEntry } from '../../../src/domain/vowRecord';
 import {
   createNow,
@@ -56,6 +58,13 @@ describe('snapshot fixtures', () => {
 
     await expect(text).toMatchFileSnapshot(getFixturePath(name));
   });
+
+  it.each(['snapshot-active.json', 'snapshot-scheduled.json', 'snapshot-empty.json'])(
+    '%s satisfies the schema',
+    (name) => {
+      expect(v.parse(sharedSnapshotSchema, readFixture(name))).toEqual(readFixture(name));
+    },
+  );
 });
 
 describe('event fixtures', () => {

@@ -7,6 +7,7 @@ import { ThemedText } from '../../../components/common/ThemedText';
 import { Touchable } from '../../../components/common/Touchable';
 import { StillCompanion } from '../../../components/companion/StillCompanion';
 import type { Character } from '../../../domain/schemas';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 
@@ -19,6 +20,7 @@ interface Props {
 export const CharacterOption = ({ character, isSelected, onPress }: Props): ReactNode => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const name = t(`characters.${character}.name`);
   const description = t(`characters.${character}.description`);
   return (
@@ -30,7 +32,7 @@ export const CharacterOption = ({ character, isSelected, onPress }: Props): Reac
       onPress={onPress}
       style={[useCardStyles().card, styles.option, isSelected && styles.selected]}
     >
-      <StillCompanion stage="flame" face={character} size={60} hasTile />
+      {!isLargeText && <StillCompanion stage="flame" face={character} size={60} hasTile />}
       <View style={styles.text}>
         <ThemedText variant="heading">{name}</ThemedText>
         <ThemedText variant="caption" color="textMuted">
