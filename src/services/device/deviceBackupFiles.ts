@@ -7,7 +7,7 @@ import { captureFailure } from './captureFailure';
 
 const JSON_MIME_TYPE = 'application/json';
 
-/** Mail clients, messengers and cloud drives report a `.json` file as any of these types. */
+/** Mail clients, messengers and cloud drives report a `.json` file under each of these types. */
 const IMPORT_MIME_TYPES = [JSON_MIME_TYPE, 'text/json', 'text/plain', 'application/octet-stream'];
 
 const getExportDirectory = (): Directory => new Directory(Paths.cache, 'exports');

@@ -11,6 +11,7 @@ import {
   selectOption,
 } from '../../support/screenActions';
 import { createTestServices } from '../../support/testServices';
+import { createAnswerEvent } from '../../support/unitBuilders';
 
 const createRecords = (count: number) =>
   Array.from({ length: count }, (_, index) => createRecord({ id: `vow-${index}` }));
@@ -149,17 +150,7 @@ describe('acceptance', () => {
     const { sharedStore, reminders } = app.fakes;
     await app.enterBackground();
 
-    sharedStore.addEvent({
-      schemaVersion: 1,
-      type: 'answer',
-      id: 'event-1',
-      vowId: 'vow-1',
-      date: TODAY,
-      result: 'held',
-      source: 'widget',
-      answeredAt: `${TODAY}T11:00:00.000Z`,
-      answeredOn: TODAY,
-    });
+    sharedStore.addEvent(createAnswerEvent({ result: 'held', source: 'widget' }));
     await app.enterForeground();
 
     expect(screen.getByText('Held today')).toBeOnTheScreen();
