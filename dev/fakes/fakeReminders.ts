@@ -45,7 +45,9 @@ export const createFakeReminders = (): FakeReminders => {
       if (fake.permission !== 'granted') return fail('denied');
       if (fake.shouldFail) return fail('schedulingFailed');
       fake.pending = plan.entries;
-      fake.delivered = fake.delivered.filter(({ payload }) => !plan.isObsolete(payload));
+      fake.delivered = fake.delivered.filter(
+        ({ payload, title }) => !plan.isObsolete(payload, title),
+      );
       return succeed();
     },
     cancelAll: async () => {

@@ -53,6 +53,7 @@ export const mergePendingEvents = async (context: HandlerContext): Promise<void>
 
   // The widget overlays unread events, so the snapshot must contain them before they are deleted.
   await context.synchronizer.waitUntilIdle();
+  if (!context.synchronizer.isSnapshotCurrent()) return;
   const deleted = await sharedStore.deleteEvents(settledNames);
   if (!deleted.ok) logWarning(`Deleting the shared events failed: ${deleted.error}`);
 };

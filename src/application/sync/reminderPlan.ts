@@ -44,6 +44,9 @@ export const buildReminderPlan = (data: PlanData, now: Moment): ReminderPlan => 
   return {
     entries,
     createdAt: now,
-    isObsolete: (payload) => isReminderObsolete(payload, data.records),
+    // Any title other than the app's name contains a vow's name.
+    isObsolete: (payload, title) =>
+      isReminderObsolete(payload, data.records) ||
+      (data.settings.hideVowNames && title !== APP_NAME),
   };
 };

@@ -8,6 +8,8 @@ export interface Synchronizer {
   /** Resolves when the reminders and the snapshot reflect the current state, or have failed to. */
   waitUntilIdle(): Promise<void>;
   retryIfFailed(): void;
+  /** Returns whether the latest run wrote the snapshot. */
+  isSnapshotCurrent(): boolean;
 }
 
 const needsSynchronization = (state: StoreState, previous: StoreState): boolean =>
@@ -29,9 +31,11 @@ export const createSynchronizer = (
   let lastRun = Promise.resolve();
   let isRunPending = false;
   let hasFailed = false;
+  let isSnapshotCurrent = false;
 
   const synchronize = async (): Promise<void> => {
     isRunPending = false;
+    isSnapshotCurrent = false;
     const state = store.getState();
     const plan = buildReminderPlan(state, state.now);
     const [scheduled, shared] = await Promise.all([
@@ -42,6 +46,7 @@ export const createSynchronizer = (
     if (hasSchedulingFailed) logWarning(`Scheduling the reminders failed: ${scheduled.error}`);
     if (!shared.ok) logWarning(`Writing the shared snapshot failed: ${shared.error}`);
     hasFailed = hasSchedulingFailed || !shared.ok;
+    isSnapshotCurrent = shared.ok;
   };
 
   /** Changes that arrive during a run share one following run. */
@@ -60,6 +65,7 @@ export const createSynchronizer = (
 
   return {
     waitUntilIdle: () => lastRun,
+    isSnapshotCurrent: () => isSnapshotCurrent,
     retryIfFailed: () => {
       if (hasFailed) requestRun();
     },

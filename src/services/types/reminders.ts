@@ -26,7 +26,7 @@ export interface ReminderPlan {
   entries: PlannedReminder[];
   createdAt: Moment;
   /** Returns whether a delivered or overdue notification should be removed. */
-  isObsolete(payload: ReminderPayload): boolean;
+  isObsolete(payload: ReminderPayload, title: string | null): boolean;
 }
 
 export interface ReminderAction {

@@ -170,3 +170,16 @@ describe('the list of extra reminders', () => {
     expect(await app.actions.updateSettings({ extraReminders })).toEqual(createFailure(error));
   });
 });
+
+describe('a delivered notification', () => {
+  it.each([
+    ['is removed if it shows a name when names become hidden', false, 0],
+    ['stays if it shows no name while names are hidden', true, 1],
+  ])('%s', async (_name, hideVowNames, expectedCount) => {
+    const app = await launchApp({ records: [createRecord()], settings: { hideVowNames } });
+    app.reminders.deliver(`${TODAY}T21:00`);
+    await app.actions.updateSettings({ hideVowNames: true });
+    await flushPromises();
+    expect(app.reminders.delivered).toHaveLength(expectedCount);
+  });
+});

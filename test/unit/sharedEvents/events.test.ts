@@ -1,7 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import type { SharedEvent } from '../../../src/domain/sharedEvents';
 import { createRecord, TODAY, TOMORROW, YESTERDAY } from '../../support/builders';
 import {
+  createFailure,
   flushPromises,
   launchApp,
   restartApp,
@@ -33,6 +34,15 @@ describe('Held on the iOS widget', () => {
 
     expect(app.getEntry(TODAY)).toMatchObject({ result: 'held', source: 'widget' });
     expect(listPendingIds(app)).not.toContain(`${TODAY}T21:00`);
+  });
+
+  it('stays pending until a snapshot contains it', async () => {
+    const app = await launchOnDayThree();
+    vi.spyOn(app.sharedStore, 'writeSnapshot').mockResolvedValue(
+      createFailure('sharedStoreFailed'),
+    );
+    await readEvents(app, createAnswerEvent());
+    expect(app.sharedStore.eventFiles.size).toBe(1);
   });
 
   it('counts when the app is first opened four days later', async () => {

@@ -39,7 +39,11 @@ const listOverdueIds = (
   requests
     .filter((request) => {
       const payload = parseRequestPayload(request);
-      return payload !== undefined && isOverdue(request, now) && !plan.isObsolete(payload);
+      return (
+        payload !== undefined &&
+        isOverdue(request, now) &&
+        !plan.isObsolete(payload, request.content.title)
+      );
     })
     .map(({ identifier }) => identifier)
     .sort((left, right) => compareStrings(right, left));
@@ -75,6 +79,8 @@ export const reconcilePendingReminders = async (
 export const dismissObsoleteReminders = async (plan: ReminderPlan): Promise<void> => {
   for (const { request } of await getPresentedNotificationsAsync()) {
     const payload = parseRequestPayload(request);
-    if (payload && plan.isObsolete(payload)) await dismissNotificationAsync(request.identifier);
+    if (payload && plan.isObsolete(payload, request.content.title)) {
+      await dismissNotificationAsync(request.identifier);
+    }
   }
 };
