@@ -1,5 +1,6 @@
 import {
   createContext,
+  use,
   useCallback,
   useEffect,
   useMemo,
@@ -9,6 +10,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useHideToast } from './ToastContext';
 import { useRequiredContext } from './useRequiredContext';
 
 export const SHEET_ANIMATION_MS = 240;
@@ -65,13 +67,19 @@ const SheetLayer = ({ entry, isCovered, onRemove }: LayerProps): ReactNode => {
 export const SheetProvider = ({ children }: PropsWithChildren): ReactNode => {
   const [entries, setEntries] = useState<SheetEntry[]>([]);
   const lastId = useRef(0);
+  const hideToast = useHideToast();
 
-  const presentSheet = useCallback<PresentSheet>((element, onClosed) => {
-    Keyboard.dismiss();
-    lastId.current += 1;
-    const entry = { id: lastId.current, element, onClosed };
-    setEntries((current) => [...current, entry]);
-  }, []);
+  const presentSheet = useCallback<PresentSheet>(
+    (element, onClosed) => {
+      Keyboard.dismiss();
+      // A toast is drawn above the sheets, and would cover the new sheet's buttons.
+      hideToast();
+      lastId.current += 1;
+      const entry = { id: lastId.current, element, onClosed };
+      setEntries((current) => [...current, entry]);
+    },
+    [hideToast],
+  );
   const removeEntry = useCallback((id: number) => {
     setEntries((current) => current.filter((entry) => entry.id !== id));
   }, []);
@@ -100,6 +108,8 @@ export const usePresentSheet = (): PresentSheet =>
 
 export const useHasOpenSheet = (): boolean =>
   useRequiredContext(HasOpenSheetContext, 'HasOpenSheetContext');
+
+export const useIsInSheet = (): boolean => use(SheetControlsContext) !== undefined;
 
 /** Returns the controls of the sheet that contains the calling component. */
 export const useSheet = (): SheetControls =>

@@ -3,6 +3,8 @@ import {
   useCallback,
   useEffect,
   useState,
+  type Dispatch,
+  type SetStateAction,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
@@ -18,7 +20,9 @@ const LONG_DURATION_MS = 7000;
 
 type ShowToast = (content: ToastContent) => void;
 
-const ToastContext = createContext<ShowToast | undefined>(undefined);
+type SetToast = Dispatch<SetStateAction<ToastContent | undefined>>;
+
+const ToastContext = createContext<SetToast | undefined>(undefined);
 
 export const ToastHost = ({ children }: PropsWithChildren): ReactNode => {
   const [content, setContent] = useState<ToastContent>();
@@ -43,6 +47,16 @@ export const ToastHost = ({ children }: PropsWithChildren): ReactNode => {
 };
 
 export const useShowToast = (): ShowToast => useRequiredContext(ToastContext, 'ToastContext');
+
+/** Returns a function that hides the toast, or with `onlyWithAction` one that offers an action. */
+export const useHideToast = (): ((options?: { onlyWithAction: boolean }) => void) => {
+  const setToast = useRequiredContext(ToastContext, 'ToastContext');
+  return useCallback(
+    (options) =>
+      setToast((toast) => (options?.onlyWithAction && !toast?.action ? toast : undefined)),
+    [setToast],
+  );
+};
 
 type ReportFailure = (operation: Promise<OperationResult<unknown, ErrorCode>>) => Promise<boolean>;
 

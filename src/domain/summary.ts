@@ -4,7 +4,7 @@ import { getStage, type Stage } from './stage';
 import { getVowStats, type VowStats } from './vowStats';
 
 export type SummaryResult =
-  'allHeld' | 'mostlyHeld' | 'mixed' | 'mostlySlipped' | 'mostlyUnanswered';
+  'allHeld' | 'noSlips' | 'mostlyHeld' | 'mixed' | 'mostlySlipped' | 'mostlyUnanswered';
 
 export interface VowSummary extends VowStats {
   unansweredCount: number;
@@ -17,9 +17,10 @@ const MOSTLY_HELD_RATIO = 2 / 3;
 
 const classifyResult = (termDays: number, { heldCount, slippedCount }: VowStats): SummaryResult => {
   if (heldCount === termDays) return 'allHeld';
+  if (heldCount + slippedCount < termDays / 2) return 'mostlyUnanswered';
+  if (slippedCount === 0) return 'noSlips';
   if (heldCount >= termDays * MOSTLY_HELD_RATIO) return 'mostlyHeld';
   if (slippedCount > termDays / 2) return 'mostlySlipped';
-  if (heldCount + slippedCount < termDays / 2) return 'mostlyUnanswered';
   return 'mixed';
 };
 

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AwardCelebration } from '../components/awards/AwardCelebration';
 import { useStoreState } from '../context/AppContext';
 import { useHasOpenSheet } from '../context/SheetContext';
+import { useHideToast } from '../context/ToastContext';
 import { useReminderResponses } from './useReminderResponses';
 import { useSummaryPrompt } from './useSummaryPrompt';
 
@@ -18,6 +19,10 @@ export const Interruptions = ({ routeName }: Props): ReactNode => {
   const hasOpenSheet = useHasOpenSheet();
   const canInterrupt = isVisible && !hasOpenSheet && routeName !== 'Craving';
 
+  const hideToast = useHideToast();
+
+  // Undo belongs to the screen on which the answer was given.
+  useEffect(() => hideToast({ onlyWithAction: true }), [hideToast, routeName]);
   useReminderResponses(canInterrupt);
   useSummaryPrompt(canInterrupt && IDLE_ROUTES.includes(routeName));
   // The banner would cover the question on top of a summary, so it waits for the summary to close.

@@ -7,6 +7,7 @@ import {
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState, type ReactNode } from 'react';
 import { SheetProvider } from '../context/SheetContext';
+import { TapCooldownProvider } from '../context/TapCooldownContext';
 import { ToastHost } from '../context/ToastContext';
 import { palettes } from '../theme/colors';
 import { useThemeName } from '../theme/ThemeContext';
@@ -36,10 +37,12 @@ export const RootNavigator = (): ReactNode => {
     >
       <StatusBar style={themeName === 'dark' || routeName === 'Craving' ? 'light' : 'dark'} />
       <ToastHost>
-        <SheetProvider>
-          <RootStack />
-          {routeName && <Interruptions routeName={routeName} />}
-        </SheetProvider>
+        <TapCooldownProvider>
+          <SheetProvider>
+            <RootStack />
+            {routeName && <Interruptions routeName={routeName} />}
+          </SheetProvider>
+        </TapCooldownProvider>
       </ToastHost>
     </NavigationContainer>
   );

@@ -3,7 +3,7 @@ import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '../components/common/Icon';
 import { ThemedText } from '../components/common/ThemedText';
 import { Touchable } from '../components/common/Touchable';
@@ -17,6 +17,8 @@ const TAB_ICONS = {
   Awards: 'ribbon',
   Settings: 'settings',
 } as const;
+/** iOS has no accessibility trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const BAR_HEIGHT = 64;
 const CENTER_BUTTON_SIZE = 60;
 /** Five labels share the width of the screen, so they scale less than other text. */
@@ -38,7 +40,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactN
     };
     return (
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         label={t(`tabs.${name}`)}
         aria-selected={isSelected}
         onPress={selectTab}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 /** Longer than a sheet's animation and the double-tap cooldown, shorter than a toast. */
 const SETTLE_MS = 700;
@@ -23,7 +24,8 @@ export const pressButton = (name: string | RegExp) => pressElement(getButton(nam
 export const selectOption = (name: string | RegExp) =>
   pressElement(screen.getByRole('radio', { name }));
 
-export const openTab = (name: string) => pressElement(screen.getByRole('tab', { name }));
+export const openTab = (name: string) =>
+  pressElement(screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }));
 
 export const openVow = (title = 'No sweets') => pressButton(new RegExp(`^${title}, `));
 

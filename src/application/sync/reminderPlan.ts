@@ -1,3 +1,4 @@
+import type { LocalDate } from '../../domain/localDate';
 import { selectMessage } from '../../domain/messages';
 import type { Moment } from '../../domain/moment';
 import { isReminderObsolete, type ReminderPayload } from '../../domain/reminders/reminderPayload';
@@ -13,9 +14,12 @@ const APP_NAME = i18n.t('common.appName');
 
 const renderContent = (
   payload: ReminderPayload,
+  deliveryDate: LocalDate,
   { records, settings }: PlanData,
 ): ReminderContent => {
-  const { kind, date, vowIds } = payload;
+  const { date, vowIds } = payload;
+  // A check-in before noon asks about the previous date, and must not say "today".
+  const kind = payload.kind === 'evening' && date < deliveryDate ? 'yesterday' : payload.kind;
   const { character, hideVowNames } = settings;
   const vows = (hideVowNames ? [] : vowIds)
     .map((vowId) => records.get(vowId)?.vow)
@@ -36,8 +40,8 @@ const renderContent = (
 export const buildReminderPlan = (data: PlanData, now: Moment): ReminderPlan => {
   const entries = planReminderSlots(data.records, data.settings, now).map(
     ({ id, date, time, payload, answeredPayload }) => {
-      const { title, body } = renderContent(payload, data);
-      const answeredContent = answeredPayload && renderContent(answeredPayload, data);
+      const { title, body } = renderContent(payload, date, data);
+      const answeredContent = answeredPayload && renderContent(answeredPayload, date, data);
       return { id, date, time, title, body, payload, answeredContent };
     },
   );

@@ -44,7 +44,7 @@ const AnswerForm = ({
     <Sheet
       eyebrow={`${getVowTitle(vow)} · ${t('common.dayNumber', { day: getDayNumber(vow, date) })}`}
       title={useQuestionText(date)}
-      onDismissRequest={form.hasUnsavedText ? () => confirmDiscard(close) : undefined}
+      onDismissRequest={form.hasChanges ? () => confirmDiscard(close) : undefined}
     >
       <ResultChoice
         selectedResult={form.result}

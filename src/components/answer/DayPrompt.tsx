@@ -6,7 +6,7 @@ import { useToday } from '../../context/AppContext';
 import { usePresentSheet } from '../../context/SheetContext';
 import type { LocalDate } from '../../domain/localDate';
 import { DAY_RESULTS, type VowRecord } from '../../domain/schemas';
-import { useTapCooldown } from '../../hooks/useTapCooldown';
+import { useTapCooldown } from '../../context/TapCooldownContext';
 import { spacing } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { ThemedText } from '../common/ThemedText';

@@ -17,7 +17,7 @@ interface AnswerValues {
 }
 
 interface AnswerForm extends AnswerValues {
-  hasUnsavedText: boolean;
+  hasChanges: boolean;
   isSaving: boolean;
   error: ErrorCode | undefined;
   setValues: (change: Partial<AnswerValues>) => void;
@@ -42,6 +42,8 @@ export const useAnswerForm = (
   });
   const [error, setError] = useState<ErrorCode>();
   const hasUnsavedText = values.journalText.trim() !== storedText;
+  const hasChangedTrigger = values.result === 'slipped' && values.trigger !== entry?.trigger;
+  const hasChanges = hasUnsavedText || values.result !== entry?.result || hasChangedTrigger;
 
   const submit = async (write: Promise<DayWriteResult>, shouldClose: boolean): Promise<boolean> => {
     const written = await write;
@@ -73,5 +75,5 @@ export const useAnswerForm = (
     if (change.result) setError(undefined);
   };
 
-  return { ...values, hasUnsavedText, isSaving, error, setValues, save, clear };
+  return { ...values, hasChanges, isSaving, error, setValues, save, clear };
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { getVowTitle } from '../../application/vowText';
 import { useDependencies } from '../../context/AppContext';
-import { usePresentSheet } from '../../context/SheetContext';
+import { useIsInSheet, usePresentSheet } from '../../context/SheetContext';
 import { useReportFailure, useShowToast } from '../../context/ToastContext';
 import type { LocalDate } from '../../domain/localDate';
 import type { DayResult } from '../../domain/schemas';
@@ -14,16 +15,18 @@ export const useQuickAnswer = (vowId: string): QuickAnswer => {
   const { t } = useTranslation();
   const { store, services } = useDependencies();
   const presentSheet = usePresentSheet();
+  const isInSheet = useIsInSheet();
   const reportFailure = useReportFailure();
   const showToast = useShowToast();
 
   const offerUndo = (date: LocalDate): void => {
     const record = store.getState().records.get(vowId);
     const entry = record && findDayEntry(record, date);
-    if (!entry) return;
+    // In a sheet the toast would cover the next vow's buttons, and the row itself offers Change.
+    if (!entry || isInSheet) return;
     showToast({
       tone: 'success',
-      message: t(`answer.saved.${entry.result}`),
+      message: `${getVowTitle(record.vow)}: ${t(`answer.saved.${entry.result}`)}`,
       action: {
         label: t('common.undo'),
         onPress: () => void reportFailure(store.actions.clearAnswer(vowId, date)),

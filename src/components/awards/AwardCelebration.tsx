@@ -12,6 +12,8 @@ import { ThemedText } from '../common/ThemedText';
 import { Medal } from './Medal';
 
 const DISPLAY_DURATION_MS = 5000;
+/** Keeps the banner below the buttons of every header. */
+const HEADER_CLEARANCE = 72;
 
 interface Props {
   /** False while the banner would interrupt the user or could not be seen. */
@@ -52,7 +54,7 @@ export const AwardCelebration = ({ isAllowed }: Props): ReactNode => {
     <FadeInView
       key={awardKey}
       role="alert"
-      style={[styles.banner, { top: insets.top + spacing.xs }]}
+      style={[styles.banner, { top: insets.top + HEADER_CLEARANCE }]}
     >
       <FadeInView initialScale={0.2}>
         <Medal awardKey={awardKey} isEarned size={44} />

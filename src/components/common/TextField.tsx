@@ -47,7 +47,7 @@ export const TextField = ({
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        cursorColor={colors.accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, isFocused && styles.focused, error !== undefined && styles.invalid]}

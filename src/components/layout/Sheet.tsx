@@ -1,10 +1,21 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHEET_ANIMATION_MS, useSheet } from '../../context/SheetContext';
+import { useTapCooldown } from '../../context/TapCooldownContext';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { IconButton } from '../common/IconButton';
@@ -37,6 +48,8 @@ export const Sheet = ({
   const insets = useSafeAreaInsets();
   const { isClosing, close } = useSheet();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const runOutsideCooldown = useTapCooldown();
   const animatedIndex = useSharedValue(-1);
   const requestDismissal = onDismissRequest ?? close;
 
@@ -55,6 +68,17 @@ export const Sheet = ({
     if (isClosing) sheetRef.current?.forceClose();
   }, [isClosing]);
 
+  // The keyboard shrinks the sheet without scrolling it, and a sheet's field and button come last.
+  const revealField = (): void => {
+    if (Keyboard.isVisible()) scrollRef.current?.scrollToEnd();
+  };
+
+  const handleKeyboardShown = useEffectEvent(revealField);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShown());
+    return () => subscription.remove();
+  }, []);
+
   const scrimStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, SCRIM_OPACITY], 'clamp'),
   }));
@@ -67,7 +91,10 @@ export const Sheet = ({
       onAccessibilityEscape={requestDismissal}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} aria-hidden>
-        <Pressable style={StyleSheet.absoluteFill} onPress={requestDismissal} />
+        <Pressable
+          style={StyleSheet.absoluteFill}
+          onPress={() => runOutsideCooldown(requestDismissal)}
+        />
       </Animated.View>
       <BottomSheet
         ref={sheetRef}
@@ -86,7 +113,12 @@ export const Sheet = ({
         style={styles.sheet}
         onClose={close}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={revealField}
+          onContentSizeChange={revealField}
+        >
           <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
             <View style={styles.handle} />
             <View style={styles.header}>

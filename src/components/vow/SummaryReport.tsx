@@ -4,7 +4,7 @@ import { getVowMessage, getVowTitle } from '../../application/vowText';
 import { useCharacter, useToday } from '../../context/AppContext';
 import { useFormats } from '../../context/FormatsContext';
 import type { VowRecord } from '../../domain/schemas';
-import { buildVowSummary } from '../../domain/summary';
+import { buildVowSummary, type SummaryResult } from '../../domain/summary';
 import { getEndDate, isInAnswerWindow } from '../../domain/term';
 import { isDayOpen } from '../../domain/vowRecord';
 import { DayPrompt } from '../answer/DayPrompt';
@@ -14,6 +14,9 @@ import { RowGroup } from '../common/RowGroup';
 import { StatisticTiles } from '../common/StatisticTiles';
 import { CompanionPortrait } from '../companion/CompanionPortrait';
 import { TermCalendar } from './TermCalendar';
+import { useMarkSummarySeen } from './useMarkSummarySeen';
+
+const PRAISED_RESULTS: SummaryResult[] = ['allHeld', 'noSlips', 'mostlyHeld'];
 
 interface Props {
   record: VowRecord;
@@ -28,7 +31,8 @@ export const SummaryReport = ({ record }: Props): ReactNode => {
   const { vow } = record;
   const endDate = getEndDate(vow);
   const summary = buildVowSummary(record);
-  const isPraised = summary.result === 'allHeld' || summary.result === 'mostlyHeld';
+  const isPraised = PRAISED_RESULTS.includes(summary.result);
+  useMarkSummarySeen(vow.id);
 
   return (
     <>

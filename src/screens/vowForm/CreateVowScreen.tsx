@@ -37,15 +37,7 @@ export const CreateVowScreen = ({
     const created = await createVow(draft);
     if (!created.ok) return showToast({ tone: 'error', message: t(`errors.${created.error}`) });
     liftGuard();
-    // Back from the new vow leads to the tabs, also when a summary opened the form.
-    const tabsKey = navigation.getState().routes[0]?.key;
-    navigation.reset({
-      index: 1,
-      routes: [
-        { name: 'Tabs', key: tabsKey },
-        { name: 'VowDetail', params: { vowId: created.value } },
-      ],
-    });
+    navigation.replace('VowDetail', { vowId: created.value });
   };
 
   return <VowForm createInitialDraft={createInitialDraft} onSave={saveDraft} />;

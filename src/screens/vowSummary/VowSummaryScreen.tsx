@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { SummaryReport } from '../../components/vow/SummaryReport';
-import { useActions, useVowRecord } from '../../context/AppContext';
-import { useReportFailure } from '../../context/ToastContext';
+import { useVowRecord } from '../../context/AppContext';
+
 import { useOpenVowForm } from '../../hooks/useOpenVowForm';
 import { useVowStatus } from '../../hooks/useVowStatus';
 import type { StackScreenProps } from '../../navigation/types';
@@ -16,8 +16,7 @@ export const VowSummaryScreen = ({
   route,
 }: StackScreenProps<'VowSummary'>): ReactNode => {
   const { t } = useTranslation();
-  const { markSummarySeen } = useActions();
-  const reportFailure = useReportFailure();
+
   const openVowForm = useOpenVowForm();
   const { vowId } = route.params;
   const record = useVowRecord(vowId);
@@ -25,9 +24,8 @@ export const VowSummaryScreen = ({
 
   useEffect(() => {
     // Clearing the last day's answer on its own evening makes the vow active again.
-    if (hasEnded) void reportFailure(markSummarySeen(vowId));
-    else navigation.popToTop();
-  }, [hasEnded, markSummarySeen, navigation, reportFailure, vowId]);
+    if (!hasEnded) navigation.popToTop();
+  }, [hasEnded, navigation]);
 
   if (!record) return null;
   return (

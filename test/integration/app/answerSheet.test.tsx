@@ -105,6 +105,15 @@ describe('Answer sheet', () => {
     expect(getField('Journal line')).toHaveDisplayValue('Keep me.');
   });
 
+  it('asks before closing discards a changed result', async () => {
+    await openTodaySheet(createRecord({ days: 'H' }));
+    await selectOption('Slipped');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it('closes on the back button and leaves the screen beneath it', async () => {
     const app = await openTodaySheet();
 

@@ -71,6 +71,34 @@ describe('one-tap answers', () => {
     expect(app.getRecord().dayEntries.map(({ date }) => date)).toEqual([YESTERDAY]);
   });
 
+  it('answers no second vow on a double tap that ends the first', async () => {
+    const app = await renderApp({
+      records: [
+        createRecord({ startDate: '2027-01-05', days: 'HHHHHH' }),
+        createRecord({ id: 'vow-2', topic: 'cigarettes' }),
+      ],
+      time: '21:05',
+    });
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Held' })[0]);
+    await flushEffects(200);
+    await pressButton('Held');
+
+    expect(app.getRecord('vow-2').dayEntries).toEqual([]);
+  });
+
+  it.each([
+    ['a sheet', 'Held today, Change'],
+    ['another screen', 'Craving'],
+  ])('withdraws Undo when %s opens', async (_name, label) => {
+    await renderApp({ records: [createRecord()] });
+    await pressButton('Held');
+
+    await pressButton(label);
+
+    expect(queryButton('Undo')).toBeNull();
+  });
+
   it('lets today be answered while yesterday is open', async () => {
     const app = await renderApp({ records: [createRecord({ startDate: YESTERDAY })] });
 

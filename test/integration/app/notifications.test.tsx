@@ -51,6 +51,18 @@ describe('a notification in the open app', () => {
     expect(app.getRecord('vow-2').dayEntries).toMatchObject([{ result: 'slipped' }]);
   });
 
+  it('covers no vow of a grouped question with a toast', async () => {
+    const app = await deliverEveningQuestion([
+      createRecord(),
+      createRecord({ id: 'vow-2', topic: 'cigarettes' }),
+    ]);
+    await app.fireAction('open');
+
+    await pressElement(screen.getAllByRole('button', { name: 'Held' })[0]);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('explains an action on a stale date', async () => {
     const app = await deliverEveningQuestion();
     await app.resumeAt('2027-01-14', '09:00');

@@ -62,6 +62,16 @@ describe('Vow Summary', () => {
     expect(getButton(/^No sweets, 7 of 7 held.*Summary$/)).toBeOnTheScreen();
   });
 
+  it('does not open again after Vow Detail showed it', async () => {
+    const app = await renderApp({ records: [createEndingRecord()] });
+    await openVow();
+    await app.resumeAt(TOMORROW, '08:00');
+
+    await pressButton('Back');
+
+    expect(querySummary()).toBeNull();
+  });
+
   it('is kept in Vow Detail', async () => {
     await renderApp({
       records: [createRecord({ startDate: '2026-12-01', days: 'HHS', summarySeen: true })],

@@ -8,9 +8,16 @@ import { CHARACTERS } from '../../../src/domain/schemas';
 import { createVow, TODAY } from '../../support/builders';
 
 const DATES = listDates(TODAY, '2027-02-10');
-const SUMMARY_RESULTS = ['allHeld', 'mostlyHeld', 'mixed', 'mostlySlipped', 'mostlyUnanswered'];
+const SUMMARY_RESULTS = [
+  'allHeld',
+  'noSlips',
+  'mostlyHeld',
+  'mixed',
+  'mostlySlipped',
+  'mostlyUnanswered',
+];
 const KEYS_WITH_VOW = [
-  ...['morning', 'evening', 'yesterday', 'held', 'slipped', 'scheduled'],
+  ...['morning', 'daytime', 'evening', 'yesterday', 'held', 'slipped', 'scheduled'],
   ...SUMMARY_RESULTS.map((result) => `summary.${result}`),
 ] as MessageKey[];
 const KEYS_WITHOUT_VOW = [

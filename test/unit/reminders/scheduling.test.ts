@@ -40,6 +40,11 @@ describe('the scheduled reminders', () => {
     expect(getNextId(app)).toBe(`${TODAY}T21:00`);
   });
 
+  it('say "yesterday" for a check-in before noon', async () => {
+    const app = await launchApp({ records: [createRecord()], settings: { eveningTime: '02:00' } });
+    expect(app.reminders.pending[0]?.body).toMatch(/yesterday/i);
+  });
+
   it('follow the evening time', async () => {
     const app = await launchApp({ records: [createRecord()] });
     await app.actions.updateSettings({ eveningTime: '19:30' });

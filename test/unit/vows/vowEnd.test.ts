@@ -89,6 +89,7 @@ describe('the summary', () => {
 
   it.each([
     ['HHHHHHH', 'allHeld'],
+    ['HHHH...', 'noSlips'],
     ['HHHHHS.', 'mostlyHeld'],
     ['HHHSSS.', 'mixed'],
     ['HSSS...', 'mixed'],

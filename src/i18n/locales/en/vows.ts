@@ -74,7 +74,7 @@ export const vowText = {
     clear: 'Clear answer',
     answer: 'Answer',
     change: 'Change',
-    saved: { held: 'Saved as held.', slipped: 'Saved as slipped.' },
+    saved: { held: 'held', slipped: 'slipped' },
     status: {
       today: { held: 'Held today', slipped: 'Slipped today', unanswered: 'Today is open' },
       yesterday: {

@@ -11,7 +11,7 @@ import { shiftDate } from '../../../domain/localDate';
 import type { VowRecord } from '../../../domain/schemas';
 import { getStage } from '../../../domain/stage';
 import { isDateInTerm } from '../../../domain/term';
-import { useTapCooldown } from '../../../hooks/useTapCooldown';
+import { useTapCooldown } from '../../../context/TapCooldownContext';
 import { useCravingSession } from '../hooks/useCravingSession';
 import { BreathingGuide } from './BreathingGuide';
 import { CravingEnding } from './CravingEnding';
