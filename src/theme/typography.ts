@@ -12,7 +12,7 @@ export const typography = {
   message: { fontFamily: MEDIUM, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: SEMI_BOLD, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: MEDIUM, fontSize: 13, lineHeight: 18 },
-  smallLabel: { fontFamily: SEMI_BOLD, fontSize: 13, lineHeight: 16 },
+  smallLabel: { fontFamily: SEMI_BOLD, fontSize: 13, lineHeight: 16, letterSpacing: -0.25 },
   tab: { fontFamily: SEMI_BOLD, fontSize: 11, lineHeight: 14 },
   section: {
     fontFamily: SEMI_BOLD,

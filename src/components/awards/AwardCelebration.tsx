@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useActions, useServices, useStoreState } from '../../context/AppContext';
 import type { EarnedAward } from '../../domain/schemas';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, shadows, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { FadeInView } from '../common/FadeInView';
@@ -13,7 +14,7 @@ import { Medal } from './Medal';
 
 const DISPLAY_DURATION_MS = 5000;
 /** Keeps the banner below the buttons of every header. */
-const HEADER_CLEARANCE = 72;
+const HEADER_CLEARANCE = 70;
 
 interface Props {
   /** False while the banner would interrupt the user or could not be seen. */
@@ -25,6 +26,7 @@ export const AwardCelebration = ({ isAllowed }: Props): ReactNode => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const { haptics } = useServices();
   const { markAwardsShown } = useActions();
   // Hides the banner even if storing `shown` fails.
@@ -56,24 +58,28 @@ export const AwardCelebration = ({ isAllowed }: Props): ReactNode => {
       role="alert"
       style={[styles.banner, { top: insets.top + HEADER_CLEARANCE }]}
     >
-      <FadeInView initialScale={0.2}>
-        <Medal awardKey={awardKey} isEarned size={44} />
-      </FadeInView>
+      {!isLargeText && (
+        <FadeInView initialScale={0.2}>
+          <Medal awardKey={awardKey} isEarned size={76} />
+        </FadeInView>
+      )}
       <View accessible style={styles.text}>
         <ThemedText variant="section" color="held">
           {heading}
         </ThemedText>
-        <ThemedText variant="heading" color="onHero">
+        <ThemedText variant="title" color="onHero">
           {t(`awards.names.${awardKey}`)}
         </ThemedText>
       </View>
-      <IconButton
-        label={t('awards.dismiss')}
-        icon="close"
-        color="onHeroMuted"
-        isPlain
-        onPress={dismiss}
-      />
+      <View style={styles.dismiss}>
+        <IconButton
+          label={t('awards.dismiss')}
+          icon="close"
+          color="onHeroMuted"
+          isPlain
+          onPress={dismiss}
+        />
+      </View>
     </FadeInView>
   );
 };
@@ -81,18 +87,19 @@ export const AwardCelebration = ({ isAllowed }: Props): ReactNode => {
 const useStyles = createThemedStyles((colors) => ({
   banner: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: spacing.lg,
+    right: spacing.lg,
+    minHeight: 142,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.sm,
-    paddingLeft: spacing.md,
+    gap: spacing.lg,
+    padding: spacing.edge,
     borderRadius: radii.hero,
     borderWidth: 1,
     borderColor: colors.held,
     backgroundColor: colors.heroEnd,
     boxShadow: shadows.raised,
   },
-  text: { flex: 1 },
+  text: { flex: 1, gap: spacing.xs },
+  dismiss: { position: 'absolute', top: 0, right: 0 },
 }));

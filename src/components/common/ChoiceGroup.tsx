@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
+
+/** The screen width below which four segments need smaller labels. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface Choice<Value> {
   value: Value;
@@ -32,6 +35,8 @@ export const ChoiceGroup = <Value extends string | number>({
   isDisabled,
 }: Props<Value>): ReactNode => {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const isCompact = appearance === 'segments' && width < MIN_REGULAR_WIDTH;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, styles[appearance]]}>
       {choices.map(({ value, label: choiceLabel, icon }) => {
@@ -53,7 +58,7 @@ export const ChoiceGroup = <Value extends string | number>({
             ]}
           >
             {icon && <Icon name={icon} color={isSelected ? color : 'primary'} size={18} />}
-            <ThemedText variant="label" color={color} isCentered>
+            <ThemedText variant={isCompact ? 'smallLabel' : 'label'} color={color} isCentered>
               {choiceLabel}
             </ThemedText>
           </Touchable>
