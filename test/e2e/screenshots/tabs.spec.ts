@@ -125,3 +125,34 @@ test('upgrade', async ({ page, capture }) => {
   await expectText(page, 'Plus is yours');
   await capture('upgrade-success');
 });
+
+test('free tier', async ({ page, capture }) => {
+  await openScenario(page, 'no-vows');
+  await pressControl(page, 'Craving');
+  await expectText(page, 'Breathe in');
+  await capture('craving-no-vow');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Settings', 'tab');
+  await capture('settings-free', 2);
+  await runDevCommands(page, 'offline');
+  await pressControl(page, 'Upgrade to Plus');
+  await findControl(page, 'Retry').waitFor();
+  await capture('upgrade-no-price');
+  await runDevCommands(page, 'success', 'write');
+  await pressControl(page, 'Retry');
+  await pressControl(page, /^Pay €/);
+  await expectText(page, 'Paid, but not saved yet');
+  await capture('upgrade-not-saved');
+});
+
+test('limits of Plus', async ({ page, capture }) => {
+  await openScenario(page, 'long-text');
+  await pressControl(page, 'Create');
+  await capture('home-plus-limit');
+  await pressControl(page, 'Dismiss');
+  await pressControl(page, 'Insights', 'tab');
+  await pressControl(page, 'Day history');
+  await runDevCommands(page, 'refund');
+  await expectText(page, 'This needs Vowfire Plus.');
+  await capture('history-locked');
+});

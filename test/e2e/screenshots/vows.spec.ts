@@ -55,7 +55,7 @@ test('answers', async ({ page, capture }) => {
 test('vow form', async ({ page, capture }) => {
   await openScenario(page, 'no-vows');
   await pressControl(page, 'Create');
-  await capture('form-new');
+  await capture('form-new', 2);
   await pressControl(page, 'My own', 'radio');
   await pressControl(page, 'Save');
   await expectText(page, 'Give your vow a name.');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createRecord, TOMORROW } from '../../support/builders';
 import { renderApp } from '../../support/renderApp';
-import { getButton, getField, openVow, pressButton } from '../../support/screenActions';
+import { enterText, getButton, getField, openVow, pressButton } from '../../support/screenActions';
 
 /** A 7-day vow whose last day is today. */
 const createEndingRecord = (days = 'HHHHHH') => createRecord({ startDate: '2027-01-05', days });
@@ -80,6 +80,17 @@ describe('Vow Summary', () => {
     await openVow();
 
     expect(screen.getByLabelText('Unanswered: 4')).toBeOnTheScreen();
+  });
+
+  it('opens the repeated vow although the ended one has an unsaved line', async () => {
+    await renderApp({ records: [createRecord({ startDate: '2027-01-04', summarySeen: true })] });
+    await openVow();
+    await enterText('Journal line', 'Unsaved.');
+
+    await pressButton('Make this vow again');
+    await pressButton('Save');
+
+    expect(screen.getByText('day 1 of 7')).toBeOnTheScreen();
   });
 
   it('prefills a new vow from “Make this vow again”', async () => {

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { OWNED_ENTITLEMENT } from '../../../dev/fakes/fakeBilling';
 import { renderApp } from '../../support/renderApp';
-import { getButton, openTab, pressButton, runExternally } from '../../support/screenActions';
+import {
+  getButton,
+  openTab,
+  pressButton,
+  queryButton,
+  runExternally,
+} from '../../support/screenActions';
 
 const openUpgrade = async (billingOverrides = {}) => {
   const app = await renderApp();
@@ -69,6 +75,15 @@ describe('Upgrade', () => {
     await pressButton('Restore purchase');
 
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
+  });
+
+  it('does not offer to pay again after a payment whose write failed', async () => {
+    const { fakes } = await openUpgrade();
+    fakes.storage.failures.write = true;
+
+    await pressButton('Pay €4.99');
+
+    expect(queryButton(/^Pay /)).toBeNull();
   });
 
   it('recovers a purchase whose write failed', async () => {

@@ -18,6 +18,7 @@ const FAILURE_ICONS: Record<CheckoutFailure, IconName> = {
 export const CheckoutControls = (): ReactNode => {
   const { t } = useTranslation();
   const { price, failure, isPaying, isRestoring, reloadPrice, pay, restore } = useCheckout();
+  const isPaid = failure === 'purchaseNotSaved';
   return (
     <>
       {failure && (
@@ -28,14 +29,15 @@ export const CheckoutControls = (): ReactNode => {
           isAnnounced
         />
       )}
-      {price.status === 'ready' ? (
+      {price.status === 'ready' && !isPaid && (
         <Button
           label={isPaying ? t('upgrade.paying') : t('upgrade.pay', { price: price.text })}
           isBusy={isPaying}
           isDisabled={isRestoring}
           onPress={pay}
         />
-      ) : (
+      )}
+      {price.status !== 'ready' && (
         <Button
           label={t(price.status === 'loading' ? 'upgrade.loadingPrice' : 'common.retry')}
           isBusy={price.status === 'loading'}
@@ -44,7 +46,7 @@ export const CheckoutControls = (): ReactNode => {
       )}
       <Button
         label={t(isRestoring ? 'upgrade.restoring' : 'upgrade.restore')}
-        variant="plain"
+        variant={isPaid ? 'primary' : 'plain'}
         isBusy={isRestoring}
         isDisabled={isPaying}
         onPress={restore}
